@@ -1,0 +1,4 @@
+export interface Haptics {
+  signalSuccess(): void;
+  signalSelection(): void;
+}

@@ -1,0 +1,3 @@
+import type { FontId } from '../../domain/designOptions';
+
+export type FaceId = FontId | 'system';
