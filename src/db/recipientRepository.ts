@@ -15,3 +15,40 @@ export function insertRecipient(database: Database, recipient: Recipient): void 
 export function updateRecipient(database: Database, recipientId: string, fields: RecipientFields): void {
   updateRow(database, 'recipients', recipientId, { ...fields, extra: JSON.stringify(fields.extra) });
 }
+
+/** Returns up to `limit` recipients in list order, starting at `startRowIndex`. */
+export function listRecipients(
+  database: Database,
+  batchId: string,
+  startRowIndex: number,
+  limit: number,
+): Recipient[] {
+  return database
+    .selectRows<RecipientRow>(
+      'SELECT * FROM recipients WHERE batchId = ? AND rowIndex >= ? ORDER BY rowIndex LIMIT ?',
+      [batchId, startRowIndex, limit],
+    )
+    .map(toRecipient);
+}
+
+/** Like `listRecipients`, for those who have no certificate yet. */
+export function listPendingRecipients(
+  database: Database,
+  batchId: string,
+  startRowIndex: number,
+  limit: number,
+): Recipient[] {
+  return database
+    .selectRows<RecipientRow>(
+      `SELECT * FROM recipients
+       WHERE batchId = ? AND rowIndex >= ?
+         AND NOT EXISTS (SELECT 1 FROM certificates WHERE recipientId = recipients.id)
+       ORDER BY rowIndex LIMIT ?`,
+      [batchId, startRowIndex, limit],
+    )
+    .map(toRecipient);
+}
+
+export function deleteRecipients(database: Database, batchId: string): void {
+  database.runStatement('DELETE FROM recipients WHERE batchId = ?', [batchId]);
+}

@@ -49,6 +49,7 @@ CREATE TABLE batches (
 
 CREATE TABLE batchRosters (
   batchId TEXT PRIMARY KEY REFERENCES batches (id) ON DELETE CASCADE,
+  isStaged INTEGER NOT NULL DEFAULT 0,
   content TEXT NOT NULL
 );
 
