@@ -1,0 +1,73 @@
+import type { Box, Size } from '../../domain/geometry';
+import {
+  buildBandPath,
+  buildBorderPath,
+  buildBranchPath,
+  buildCirclePath,
+  buildDiamondPath,
+  buildLinePath,
+  buildStarPath,
+  insetPage,
+  isLandscape,
+  mirrorHorizontally,
+  mirrorToCorners,
+  repeatOnEdges,
+  type Point,
+} from '../geometry';
+import type { Ornament } from '../ornaments';
+import type { Frame } from './frame';
+
+const GARLAND_INSET = 48;
+const CORNER: Point = { x: GARLAND_INSET, y: GARLAND_INSET };
+const LEAF_PAIR_SPACING = 16;
+
+function getBranchEnd(edgeLength: number): number {
+  return edgeLength * 0.3;
+}
+
+function buildEdgeBranches(length: number): string {
+  const endX = getBranchEnd(length);
+  const branch = buildBranchPath(
+    { start: { x: 12, y: 0 }, control: { x: endX * 0.6, y: 0 }, end: { x: endX, y: 0 } },
+    { pairCount: Math.round(endX / LEAF_PAIR_SPACING), leafLength: 27, widthRatio: 0.22, spreadDegrees: 31 },
+  );
+  return mirrorHorizontally(branch, length / 2);
+}
+
+function buildEdgeRules(length: number): string {
+  const rule = buildLinePath({ x: getBranchEnd(length) + 24, y: 0 }, { x: length / 2 - 28, y: 0 });
+  return mirrorHorizontally(rule, length / 2);
+}
+
+function buildEdgeStars(length: number): string {
+  const diamonds = mirrorHorizontally(buildDiamondPath({ x: length / 2 - 18, y: 0 }, 3), length / 2);
+  return buildStarPath({ x: length / 2, y: 0 }, 9, 4, 0.36) + diamonds;
+}
+
+function buildCornerStars(page: Size): string {
+  const bottomCorner = { x: GARLAND_INSET, y: page.height - GARLAND_INSET };
+  return mirrorHorizontally(buildStarPath(CORNER, 9) + buildStarPath(bottomCorner, 9), page.width / 2);
+}
+
+function buildOrnaments(page: Size): Ornament[] {
+  return [
+    { pathData: buildBandPath(page, 13, 21), fill: 'primary', fillRule: 'evenodd' },
+    { pathData: buildBorderPath(page, 25), stroke: 'metalGradient', strokeWidth: 1.2 },
+    { pathData: repeatOnEdges(page, GARLAND_INSET, buildEdgeBranches), fill: 'metalGradient' },
+    { pathData: repeatOnEdges(page, GARLAND_INSET, buildEdgeRules), stroke: 'metal', strokeWidth: 0.8 },
+    { pathData: repeatOnEdges(page, GARLAND_INSET, buildEdgeStars), fill: 'line' },
+    {
+      pathData: mirrorToCorners(buildCirclePath(CORNER, 14), page),
+      fill: 'primary',
+      stroke: 'metal',
+      strokeWidth: 1.6,
+    },
+    { pathData: buildCornerStars(page), fill: 'metalLight' },
+  ];
+}
+
+function getSafeArea(page: Size): Box {
+  return isLandscape(page) ? insetPage(page, 90, 78) : insetPage(page, 80, 90);
+}
+
+export const laurelFrame: Frame = { name: 'laurel', defaultPaletteId: 'forest', buildOrnaments, getSafeArea };

@@ -1,0 +1,76 @@
+// An ornament names its paints by role, so its geometry is computed once and shared by all palettes.
+import type { PaletteId } from '../domain/designOptions';
+import { createCache } from './cache';
+import { mixColors } from './colors';
+import { createDiagonalGradient } from './gradients';
+import type { Palette } from './palette';
+import { PALETTES } from './palettes';
+import type { Paint, PathShape, PathStyle } from './shapes';
+
+const BLACK = '#000000';
+const WHITE = '#FFFFFF';
+const LEAF_GREEN = '#5F8A6E';
+
+interface RolePaints {
+  paper: Paint;
+  primary: Paint;
+  primaryDark: Paint;
+  primaryLight: Paint;
+  primaryGradient: Paint;
+  secondary: Paint;
+  secondaryLight: Paint;
+  metal: Paint;
+  /** Thin lines on `primary`. */
+  metalLight: Paint;
+  metalGradient: Paint;
+  /** Thin lines on `paper`: `primary`, or `metal` on dark paper. */
+  line: Paint;
+  leafDark: Paint;
+  leafLight: Paint;
+  nameLight: Paint;
+  accentLight: Paint;
+}
+
+export type PaintRole = keyof RolePaints;
+
+export interface Ornament extends Omit<PathStyle, 'fill' | 'stroke'> {
+  pathData: string;
+  fill?: PaintRole;
+  stroke?: PaintRole;
+}
+
+const getCachedPaints = createCache<RolePaints>();
+
+function buildRolePaints(palette: Palette): RolePaints {
+  const { paper, primary, secondary, metal, metalGradient, isDark } = palette;
+  const primaryDark = mixColors(primary, BLACK, 0.3);
+  const primaryShaded = mixColors(primary, BLACK, 0.14);
+  const leafDark = mixColors(LEAF_GREEN, isDark ? secondary : primaryDark, 0.45);
+  return {
+    paper,
+    primary,
+    primaryDark,
+    primaryLight: mixColors(primary, WHITE, 0.16),
+    primaryGradient: createDiagonalGradient([primaryShaded, mixColors(primary, WHITE, 0.05), primaryShaded]),
+    secondary,
+    secondaryLight: mixColors(secondary, WHITE, 0.55),
+    metal,
+    metalLight: mixColors(metal, WHITE, 0.3),
+    metalGradient,
+    line: isDark ? metal : primary,
+    leafDark,
+    leafLight: mixColors(mixColors(leafDark, LEAF_GREEN, 0.5), paper, 0.42),
+    nameLight: mixColors(palette.nameText, WHITE, 0.24),
+    accentLight: mixColors(palette.accentText, WHITE, 0.3),
+  };
+}
+
+export function paintOrnaments(ornaments: Ornament[], paletteId: PaletteId): PathShape[] {
+  const paints = getCachedPaints(paletteId, () => buildRolePaints(PALETTES[paletteId]));
+  return ornaments.map(({ fill, stroke, ...path }) => ({
+    kind: 'path',
+    ...path,
+    fill: fill && paints[fill],
+    stroke: stroke && paints[stroke],
+  }));
+}
