@@ -2,6 +2,7 @@
 import type { AssetKind, StoredImage } from '../domain/assets';
 import type { FieldId, FontId, TextAlignment } from '../domain/designOptions';
 import type { Box, Size } from '../domain/geometry';
+import type { LanguageTag } from '../domain/languages';
 import type { Shape } from './shapes';
 import type { FaceId } from './text/faces';
 
@@ -43,6 +44,8 @@ export type SceneLayer = ShapeLayer | ImageLayer | TextLayer;
 export interface Scene extends Size {
   /** Null leaves the scene transparent. */
   paperColor: string | null;
+  /** Selects the regional forms of Han characters in system faces. */
+  language?: LanguageTag;
   /**
    * Background and frame, or the form image and its masks. They depend on the design alone, so a merged PDF
    * shares them between pages, and an export for pre-printed paper omits them.
