@@ -1,0 +1,65 @@
+import { useState, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppearanceProvider } from './src/components/AppearanceProvider';
+import { ScreenBackground } from './src/components/layouts/ScreenBackground';
+import { LoadingView } from './src/components/states/LoadingView';
+import { getDeviceLanguage } from './src/domain/deviceLocale';
+import { useCertificateFonts } from './src/hooks/useCertificateFonts';
+import { ServicesContext } from './src/hooks/useServiceContext';
+import { SettingsContext, useStoredSettings } from './src/hooks/useSettings';
+import { NavigationRoot } from './src/navigation/NavigationRoot';
+import type { PlatformAdapters } from './src/platform/adapters';
+import { RecoveryScreen } from './src/screens/Recovery/RecoveryScreen';
+import { createServiceContext, type ServiceContext } from './src/services/serviceContext';
+
+type StartupResult = { context: ServiceContext } | { error: unknown };
+
+function startServices(adapters: PlatformAdapters): StartupResult {
+  try {
+    return { context: createServiceContext(adapters) };
+  } catch (error) {
+    return { error };
+  }
+}
+
+function StartedApp({ context }: { context: ServiceContext }): ReactElement {
+  const settings = useStoredSettings(context.database);
+  const areFontsLoaded = useCertificateFonts();
+  const language = settings.language ?? getDeviceLanguage(context.getLocales());
+  return (
+    <ServicesContext value={context}>
+      <SettingsContext value={settings}>
+        <AppearanceProvider language={language} appearance={settings.appearance}>
+          {areFontsLoaded ? (
+            <NavigationRoot />
+          ) : (
+            <ScreenBackground>
+              <LoadingView />
+            </ScreenBackground>
+          )}
+        </AppearanceProvider>
+      </SettingsContext>
+    </ServicesContext>
+  );
+}
+
+export function App({ adapters }: { adapters: PlatformAdapters }): ReactElement {
+  const [startup, setStartup] = useState(() => startServices(adapters));
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          {'context' in startup ? (
+            <StartedApp context={startup.context} />
+          ) : (
+            <AppearanceProvider language={getDeviceLanguage(adapters.getLocales())} appearance="system">
+              <RecoveryScreen error={startup.error} onRetry={() => setStartup(startServices(adapters))} />
+            </AppearanceProvider>
+          )}
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,57 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CertificateDesign, FieldValues } from '../domain/design';
+import type { ProFeature } from '../domain/pro';
+
+/** What the chosen template will make. */
+export type TemplatePurpose = 'certificate' | 'batch';
+
+export type EditorParams =
+  | { mode: 'newCertificate'; templateId: string }
+  | { mode: 'newBatch'; templateId: string }
+  | { mode: 'editTemplate'; templateId: string }
+  | { mode: 'editBatch'; batchId: string }
+  | { mode: 'correct'; certificateId: string }
+  | { mode: 'makeAnother'; certificateId: string }
+  | { mode: 'resumeDraft'; draftId: string };
+
+export type TabParams = {
+  Home: undefined;
+  Templates: { filter: 'myForms' } | undefined;
+  Log: undefined;
+  Settings: undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  AllWork: undefined;
+  TemplatePicker: { purpose: TemplatePurpose };
+  TemplatePreview: { templateId: string; purpose?: TemplatePurpose };
+  Editor: EditorParams;
+  CertificateDetail: { certificateId: string; outcome?: 'saved' | 'corrected' };
+  /** `values` are those in use with the design, so that they can be removed from its wording. */
+  ShareTemplate: { name: string; design: CertificateDesign; values?: FieldValues };
+  ImportTemplate: { uri: string; size?: number | null };
+  AddForm: undefined;
+  AssetLibrary: undefined;
+  SealMaker: undefined;
+  SignaturePad: undefined;
+  BatchImport: { batchId: string };
+  BatchProof: { batchId: string };
+  BatchDetail: { batchId: string };
+  SendInOrder: { batchId: string };
+  Ceremony: { batchId: string };
+  Paywall: { feature?: ProFeature };
+  Language: undefined;
+  SerialFormat: undefined;
+  Privacy: undefined;
+  Licences: undefined;
+  Backup: undefined;
+  Restore: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+export function useStackNavigation(): NativeStackNavigationProp<StackParams> {
+  return useNavigation<NativeStackNavigationProp<StackParams>>();
+}
