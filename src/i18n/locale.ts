@@ -11,7 +11,7 @@ export interface TemplateText extends Pick<Wording, 'title' | 'subtitle' | 'lead
 export interface TemplateTexts {
   dateLabel: string;
   /** What previews show in place of a recipient. */
-  samples: { names: string[]; organization: string };
+  samples: { names: string[]; organization: string; church: string; company: string; club: string };
   /** What a shared template shows in place of the values that it leaves out. */
   blanks: { name: string; organization: string };
   templates: Record<string, TemplateText>;
