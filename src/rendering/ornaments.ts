@@ -13,6 +13,8 @@ const LEAF_GREEN = '#5F8A6E';
 
 interface RolePaints {
   paper: Paint;
+  paperGradient: Paint;
+  paperGlow: Paint;
   primary: Paint;
   primaryDark: Paint;
   primaryLight: Paint;
@@ -45,9 +47,19 @@ function buildRolePaints(palette: Palette): RolePaints {
   const { paper, primary, secondary, metal, metalGradient, isDark } = palette;
   const primaryDark = mixColors(primary, BLACK, 0.3);
   const primaryShaded = mixColors(primary, BLACK, 0.14);
-  const leafDark = mixColors(LEAF_GREEN, isDark ? secondary : primaryDark, 0.45);
+  const leafDark = mixColors(LEAF_GREEN, isDark ? metal : primaryDark, 0.36);
+  const tintedPaper = isDark ? mixColors(paper, primary, 0.85) : mixColors(paper, secondary, 0.15);
+  const [glowCenter, glowEdge] = isDark ? [tintedPaper, paper] : [paper, tintedPaper];
   return {
     paper,
+    paperGradient: createDiagonalGradient([tintedPaper, paper, paper, tintedPaper]),
+    paperGlow: {
+      kind: 'radial',
+      stops: [
+        { offset: isDark ? 0 : 0.4, color: glowCenter },
+        { offset: 1, color: glowEdge },
+      ],
+    },
     primary,
     primaryDark,
     primaryLight: mixColors(primary, WHITE, 0.16),
@@ -59,7 +71,7 @@ function buildRolePaints(palette: Palette): RolePaints {
     metalGradient,
     line: isDark ? metal : primary,
     leafDark,
-    leafLight: mixColors(mixColors(leafDark, LEAF_GREEN, 0.5), paper, 0.42),
+    leafLight: isDark ? LEAF_GREEN : mixColors(leafDark, paper, 0.48),
     nameLight: mixColors(palette.nameText, WHITE, 0.24),
     accentLight: mixColors(palette.accentText, WHITE, 0.3),
   };
