@@ -12,6 +12,7 @@ const UNTRANSPILED_PACKAGES = [
 
 const sharedConfig = {
   roots: ['<rootDir>/test'],
+  setupFiles: ['<rootDir>/test/setupSqlJs.js'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
     '/node_modules/react-native-(reanimated|worklets)/plugin/',
@@ -37,6 +38,10 @@ module.exports = {
       ...sharedConfig,
       displayName: 'node',
       testEnvironment: 'node',
+      transform: {
+        '\\.m?[jt]sx?$': 'babel-jest',
+        '\\.(ttf|png)$': '<rootDir>/test/support/assetPathTransformer.js',
+      },
       testMatch: ['<rootDir>/test/{unit,integration}/**/*.test.ts'],
     },
     createDeviceProject('ios'),

@@ -5,6 +5,7 @@ import type { AssetReader } from './assetReader';
 import type { Billing } from './billing';
 import type { Cipher } from './cipher';
 import type { Clock } from './clock';
+import type { DatePicker } from './datePicker';
 import type { DirectoryPicker } from './directoryPicker';
 import type { Display } from './display';
 import type { DocumentPicker } from './documentPicker';
@@ -30,6 +31,7 @@ export interface PlatformAdapters {
   billing: Billing;
   cipher: Cipher;
   clock: Clock;
+  datePicker: DatePicker;
   directoryPicker: DirectoryPicker;
   display: Display;
   documentPicker: DocumentPicker;

@@ -1,0 +1,16 @@
+import 'react-native-gesture-handler/jestSetup';
+import { configure } from '@testing-library/react-native';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native/Libraries/Components/View/View', () => ({
+  __esModule: true,
+  default: require('./fakes/LaidOutView').LaidOutView,
+}));
+
+// A screen is loaded, and so transformed, on its first use, which can exceed the default timeout of one second.
+configure({ asyncUtilTimeout: 15_000 });
