@@ -21,7 +21,12 @@ function buildFaceMetrics(faceId: BundledFaceId): EncodedFaceMetrics {
     const { advanceWidth, bbox } = font.glyphForCodePoint(codePoint);
     advances.set(codePoint, advanceWidth / font.unitsPerEm);
 
-    if (!CASED_LETTER.test(String.fromCodePoint(codePoint))) continue;
+    const character = String.fromCodePoint(codePoint);
+    if (!CASED_LETTER.test(character)) continue;
+    // Some letters are kerned apart when doubled, by more than the safety margin: `AAAA` in Lora by 7%.
+    const doubledAdvance = font.layout(character.repeat(2)).advanceWidth - advanceWidth;
+    advances.set(codePoint, Math.max(advanceWidth, doubledAdvance) / font.unitsPerEm);
+
     const leftOverhang = -bbox.minX / font.unitsPerEm;
     const rightOverhang = (bbox.maxX - advanceWidth) / font.unitsPerEm;
     if (leftOverhang >= MIN_OVERHANG_EM) leftOverhangs.set(codePoint, leftOverhang);

@@ -1,5 +1,5 @@
 import type { FontId } from '../../domain/designOptions';
-import type { BundledFaceId, FaceId, SystemFaceId } from './faces';
+import { isSystemFace, type BundledFaceId, type FaceId, type SystemFaceId } from './faces';
 import { hasGlyph } from './measureText';
 
 interface Fallbacks {
@@ -36,6 +36,10 @@ const FALLBACKS: Record<FontId, Fallbacks> = {
   nunitoBold: SANS_BOLD,
 };
 
+// The letters of Great Vibes are small for their em, so a fallback face looks much larger at the same size.
+const SCRIPT_FONT_TO_BUNDLED_SCALE = 0.8;
+const SCRIPT_FONT_TO_SYSTEM_SCALE = 0.7;
+
 /** Returns the face of `fontId` if it covers all of `text`, and otherwise the most similar face that does. */
 export function resolveFace(text: string, fontId: FontId): FaceId {
   const characters = [...new Set(text)];
@@ -44,4 +48,10 @@ export function resolveFace(text: string, fontId: FontId): FaceId {
     characters.every((character) => hasGlyph(character, faceId)),
   );
   return coveringFaceId ?? system;
+}
+
+/** Returns the factor on the font size that makes `faceId` look as large as `fontId`. */
+export function getOpticalScale(fontId: FontId, faceId: FaceId): number {
+  if (fontId !== 'greatVibes' || faceId === fontId) return 1;
+  return isSystemFace(faceId) ? SCRIPT_FONT_TO_SYSTEM_SCALE : SCRIPT_FONT_TO_BUNDLED_SCALE;
 }

@@ -1,3 +1,4 @@
+import { createBoundedCache } from '../boundedCache';
 import { splitAtLineBreaks, splitLongWord } from './breakOpportunities';
 import type { FaceId } from './faces';
 import { measureOverhangs, measureText } from './measureText';
@@ -26,6 +27,10 @@ const WIDTH_SAFETY_FACTOR = 1.03;
 const MAX_LAST_WORDS_SHARE = 0.65;
 /** Two words, one of them hyphenated. More segments after the last space are CJK characters, not a word. */
 const MAX_LAST_WORDS_SEGMENT_COUNT = 3;
+
+const MAX_CACHE_ENTRY_COUNT = 100;
+
+const wordCache = createBoundedCache<Segment[]>(MAX_CACHE_ENTRY_COUNT);
 
 function measureAdvance(text: string, { faceId, letterSpacing }: SegmentFont): number {
   return measureText(text, faceId) * WIDTH_SAFETY_FACTOR + text.length * letterSpacing;
@@ -60,13 +65,19 @@ function bindLastWords(segments: Segment[], font: SegmentFont, maxWidth: number)
   return getLineWidth([lastWords]) <= widthLimit ? [...segments.slice(0, startIndex), lastWords] : segments;
 }
 
+function measureWords(paragraph: string, font: SegmentFont): Segment[] {
+  return wordCache.getOrCreate(`${font.faceId} ${font.letterSpacing} ${paragraph}`, () =>
+    splitAtLineBreaks(paragraph).map((word) => measureSegment(word, font)),
+  );
+}
+
 /** Returns one or more segments. Only a word wider than `maxWidth` (in em) is split. */
 export function segmentParagraph(paragraph: string, font: SegmentFont, maxWidth: number): Segment[] {
   if (paragraph === '') return [measureSegment('', font)];
-  const segments = splitAtLineBreaks(paragraph).flatMap((word) => {
-    const segment = measureSegment(word, font);
-    if (getLineWidth([segment]) <= maxWidth) return segment;
-    return splitLongWord(word).map((part) => measureSegment(part, font));
-  });
+  const segments = measureWords(paragraph, font).flatMap((word) =>
+    getLineWidth([word]) <= maxWidth
+      ? word
+      : splitLongWord(word.text).map((part) => measureSegment(part, font)),
+  );
   return bindLastWords(segments, font, maxWidth);
 }
