@@ -14,3 +14,5 @@ export const MAX_TEMPLATE_NAME_LENGTH = 80;
 
 export const MIN_FONT_SIZE = 6;
 export const MAX_FONT_SIZE = 120;
+
+export const MAX_MASK_COUNT = 50;
