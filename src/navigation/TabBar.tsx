@@ -37,7 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               role="tab"
               aria-label={t(tab.labelKey)}
               aria-selected={isSelected}
-              onPress={() => navigation.navigate(route.name)}
+              onPress={() => navigation.navigate(route.name, route.params)}
               style={styles.tab}
             >
               <Icon name={isSelected ? tab.selectedIcon : tab.icon} size={24} tone={tone} />

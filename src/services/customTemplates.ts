@@ -5,7 +5,7 @@ import { generateId } from '../domain/ids';
 import { normalizeLine } from '../domain/recipientName';
 import type { CustomTemplate } from '../domain/records';
 
-export { deleteCustomTemplate, listCustomTemplates } from '../db/templateRepository';
+export { deleteCustomTemplate } from '../db/templateRepository';
 
 interface NewTemplate {
   name: string;
