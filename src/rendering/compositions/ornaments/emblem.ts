@@ -1,0 +1,23 @@
+import type { EmblemId } from '../../../domain/designOptions';
+import { getEmblemShapes } from '../../emblems';
+import type { ShapeBuilder } from '../../layout/block';
+import { buildTaperedRulesPath } from './rules';
+
+export function drawEmblem(emblemId: EmblemId): ShapeBuilder {
+  return (box, { metalGradient, primary, secondary, paper, isDark }) =>
+    getEmblemShapes(emblemId, box, { metal: metalGradient, primary: isDark ? secondary : primary, paper });
+}
+
+/** For an emblem on a panel of the primary colour. */
+export function drawReversedEmblem(emblemId: EmblemId): ShapeBuilder {
+  return (box, { metalGradient, primary, onPrimary }) =>
+    getEmblemShapes(emblemId, box, { metal: metalGradient, primary: onPrimary, paper: primary });
+}
+
+/** An emblem as tall as its box, between two rules that fill the width. */
+export function drawFlankedEmblem(emblemId: EmblemId): ShapeBuilder {
+  return (box, palette) => [
+    { kind: 'path', pathData: buildTaperedRulesPath(box, box.height * 0.64), fill: palette.metal },
+    ...drawEmblem(emblemId)(box, palette),
+  ];
+}

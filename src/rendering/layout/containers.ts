@@ -1,0 +1,44 @@
+import { getAlignedX, type Block, type LogicalAlignment, type ShapeBuilder } from './block';
+
+/** In points. */
+export interface Padding {
+  horizontal: number;
+  top: number;
+  bottom: number;
+}
+
+/** Narrows `block` to at most `maxWidth` points. */
+export function limitWidth(block: Block, maxWidth: number, align: LogicalAlignment = 'center'): Block {
+  return (availableWidth, scale, context) => {
+    const width = Math.min(availableWidth, maxWidth);
+    const measured = block(width, scale, context);
+    return {
+      ...measured,
+      placeElements: (box) => measured.placeElements({ ...box, x: getAlignedX(box, width, align), width }),
+    };
+  };
+}
+
+/** Draws an ornament behind `block`. A panel with no content is not drawn. */
+export function createPanel(buildShapes: ShapeBuilder, padding: Padding, block: Block): Block {
+  return (panelWidth, scale, context) => {
+    const width = panelWidth - 2 * padding.horizontal * scale;
+    const paddingHeight = (padding.top + padding.bottom) * scale;
+    const content = block(width, scale, context);
+    if (content.height === 0) {
+      return content;
+    }
+    return {
+      height: content.height + paddingHeight,
+      placeElements: (box) => [
+        { kind: 'ornament', box, buildShapes },
+        ...content.placeElements({
+          x: getAlignedX(box, width, 'center'),
+          y: box.y + padding.top * scale,
+          width,
+          height: box.height - paddingHeight,
+        }),
+      ],
+    };
+  };
+}
