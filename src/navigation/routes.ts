@@ -1,23 +1,16 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CertificateDesign, FieldValues } from '../domain/design';
+import type { EditorParams } from '../domain/editorDraft';
 import type { ProFeature } from '../domain/pro';
+import type { TemplateFilter } from '../services/templateListings';
 
 /** What the chosen template will make. */
 export type TemplatePurpose = 'certificate' | 'batch';
 
-export type EditorParams =
-  | { mode: 'newCertificate'; templateId: string }
-  | { mode: 'newBatch'; templateId: string }
-  | { mode: 'editTemplate'; templateId: string }
-  | { mode: 'editBatch'; batchId: string }
-  | { mode: 'correct'; certificateId: string }
-  | { mode: 'makeAnother'; certificateId: string }
-  | { mode: 'resumeDraft'; draftId: string };
-
 export type TabParams = {
   Home: undefined;
-  Templates: { filter: 'myForms' } | undefined;
+  Templates: { filter: TemplateFilter } | undefined;
   Log: undefined;
   Settings: undefined;
 };

@@ -109,4 +109,8 @@ CREATE TABLE logEntries (
   UNIQUE (year, seqNo)
 );
 CREATE INDEX logEntriesByIssuedAt ON logEntries (issuedAt, seqNo, voided, deliveredAt);
+
+CREATE TRIGGER deleteCertificateDraft AFTER DELETE ON certificates BEGIN DELETE FROM drafts WHERE id = OLD.id; END;
+CREATE TRIGGER deleteBatchDraft AFTER DELETE ON batches BEGIN DELETE FROM drafts WHERE id = OLD.id; END;
+CREATE TRIGGER deleteTemplateDraft AFTER DELETE ON templates BEGIN DELETE FROM drafts WHERE id = OLD.id; END;
 `;
