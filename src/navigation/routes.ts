@@ -29,8 +29,9 @@ export type StackParams = {
   AssetLibrary: undefined;
   SealMaker: undefined;
   SignaturePad: undefined;
-  BatchImport: { batchId: string };
-  BatchProof: { batchId: string };
+  /** With `recipientIndex`, the row of that recipient opens for editing. */
+  BatchImport: { batchId: string; recipientIndex?: number };
+  BatchProof: { batchId: string; recipientIndex?: number };
   BatchDetail: { batchId: string };
   SendInOrder: { batchId: string };
   Ceremony: { batchId: string };

@@ -1,0 +1,116 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { useCardStyle } from '../../components/Card';
+import { Icon, type IconName } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { PressableSurface } from '../../components/PressableSurface';
+import { useContentWidth } from '../../hooks/useContentWidth';
+import { useTranslation } from '../../hooks/useTranslation';
+import type { TemplatePurpose } from '../../navigation/routes';
+import { COMPACT_FONT_SCALE, createThemedStyles, RADII, SIZES, SPACING, useColors } from '../../theme';
+import { ShowcaseCertificate } from './ShowcaseCertificate';
+
+interface ActionCardProps {
+  icon: IconName;
+  title: string;
+  subtitle: string;
+  onPress: () => void;
+}
+
+const MAX_SHOWCASE_WIDTH = 240;
+
+function NewCertificateCard({ onPress }: { onPress: () => void }): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const { t } = useTranslation();
+  const showcaseWidth = Math.min(useContentWidth() * 0.52, MAX_SHOWCASE_WIDTH);
+  return (
+    <PressableSurface aria-label={t('home.newCertificate')} onPress={onPress} style={styles.heroShadow}>
+      <View style={styles.hero}>
+        <LinearGradient
+          colors={colors.heroGradient}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 1, y: 1 }}
+          style={StyleSheet.absoluteFill}
+        />
+        <ShowcaseCertificate templateId="achievement" width={showcaseWidth} style={styles.showcase} />
+        <View style={styles.heroTexts}>
+          <AppText variant="subtitle" tone="onAccent" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {t('home.newCertificate')}
+          </AppText>
+          <AppText variant="detail" tone="onAccent" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {t('home.newCertificateHint')}
+          </AppText>
+        </View>
+        <View style={styles.plus}>
+          <Icon name="add" size={26} color={colors.accent} />
+        </View>
+      </View>
+    </PressableSurface>
+  );
+}
+
+function ActionCard({ icon, title, subtitle, onPress }: ActionCardProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <PressableSurface aria-label={title} onPress={onPress} style={[useCardStyle(), styles.card]}>
+      <IconTile icon={icon} />
+      <View>
+        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="detail" tone="secondary" numberOfLines={3}>
+          {subtitle}
+        </AppText>
+      </View>
+    </PressableSurface>
+  );
+}
+
+export function QuickActions({ onCreate }: { onCreate: (purpose: TemplatePurpose) => void }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <>
+      <NewCertificateCard onPress={() => onCreate('certificate')} />
+      <View style={styles.cards}>
+        <ActionCard
+          icon="people-outline"
+          title={t('home.newBatch')}
+          subtitle={t('home.newBatchHint')}
+          onPress={() => onCreate('batch')}
+        />
+      </View>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  heroShadow: { borderRadius: RADII.card, boxShadow: colors.accentShadow },
+  hero: {
+    minHeight: 156,
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    padding: SPACING.lg,
+    borderRadius: RADII.card,
+    backgroundColor: colors.accent,
+    overflow: 'hidden',
+  },
+  heroTexts: { width: '50%', gap: SPACING.xs },
+  showcase: {
+    position: 'absolute',
+    end: -SPACING.xxl,
+    bottom: -SPACING.sm,
+    transform: [{ rotate: '-9deg' }],
+  },
+  plus: {
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    backgroundColor: colors.onAccent,
+  },
+  cards: { flexDirection: 'row', gap: SPACING.md },
+  card: { flex: 1, gap: SPACING.sm, padding: 14 },
+}));

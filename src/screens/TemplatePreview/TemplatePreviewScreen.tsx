@@ -1,0 +1,129 @@
+import { useCallback, useMemo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { getTemplateSampleValues } from '../../catalog';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ScrollLayout } from '../../components/layouts/ScrollLayout';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { EmptyView } from '../../components/states/EmptyView';
+import { StatusBadge } from '../../components/StatusBadge';
+import { ZoomablePreview } from '../../components/ZoomablePreview';
+import type { Database } from '../../db/database';
+import { useContentWidth } from '../../hooks/useContentWidth';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useDefaultPaper } from '../../hooks/useSettings';
+import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
+import { useStackNavigation, type ScreenProps, type TemplatePurpose } from '../../navigation/routes';
+import { layoutCertificate } from '../../rendering/layoutCertificate';
+import { findTemplateListing, type TemplateListing } from '../../services/templateListings';
+import { SPACING } from '../../theme';
+import { CustomTemplateActions } from './CustomTemplateActions';
+
+const PREVIEW_HEIGHT_FRACTION = 0.55;
+
+function TemplateDetails({
+  listing,
+  purpose,
+}: {
+  listing: TemplateListing;
+  purpose?: TemplatePurpose;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const contentWidth = useContentWidth();
+  const { height } = useWindowDimensions();
+  const today = useToday();
+  const { id, name, category, design } = listing;
+  const scene = useMemo(
+    () => layoutCertificate(design, getTemplateSampleValues(id, design.language, today)),
+    [id, design, today],
+  );
+
+  function openEditor(editorPurpose: TemplatePurpose): void {
+    navigation.navigate('Editor', {
+      mode: editorPurpose === 'batch' ? 'newBatch' : 'newCertificate',
+      templateId: id,
+    });
+  }
+
+  return (
+    <ScrollLayout
+      title={name}
+      footer={
+        <View style={styles.buttons}>
+          {!purpose && (
+            <Button
+              label={t('home.newBatch')}
+              icon="people-outline"
+              variant="secondary"
+              onPress={() => openEditor('batch')}
+              style={styles.button}
+            />
+          )}
+          <Button
+            label={t('templates.use')}
+            onPress={() => openEditor(purpose ?? 'certificate')}
+            style={styles.button}
+          />
+        </View>
+      }
+    >
+      <View style={styles.preview}>
+        <ZoomablePreview
+          scene={scene}
+          label={t('templates.previewLabel', { name })}
+          maxWidth={contentWidth}
+          maxHeight={height * PREVIEW_HEIGHT_FRACTION}
+        />
+        <View style={styles.badges}>
+          <StatusBadge tone="neutral" label={t(`categories.${category}`)} />
+          <StatusBadge tone="neutral" label={t(`paper.${design.paper}`)} />
+          <StatusBadge tone="neutral" label={t(`orientation.${design.orientation}`)} />
+        </View>
+        <AppText variant="detail" tone="secondary" isCentered>
+          {t('templates.sampleNote')}
+        </AppText>
+      </View>
+      <RowGroup>
+        <ListRow
+          icon="share-outline"
+          title={t('common.shareTemplate')}
+          subtitle={t('templates.shareHint')}
+          onPress={() => navigation.navigate('ShareTemplate', { name, design })}
+        />
+      </RowGroup>
+      {category === 'myForms' && <CustomTemplateActions listing={listing} />}
+    </ScrollLayout>
+  );
+}
+
+export function TemplatePreviewScreen({ route, navigation }: ScreenProps<'TemplatePreview'>): ReactElement {
+  const { templateId, purpose } = route.params;
+  const { t, language } = useTranslation();
+  const paper = useDefaultPaper();
+  const listing = useDatabaseQuery(
+    useCallback(
+      (database: Database) => findTemplateListing(database, templateId, language, paper),
+      [templateId, language, paper],
+    ),
+  );
+  if (listing) return <TemplateDetails listing={listing} purpose={purpose} />;
+  return (
+    <ScrollLayout title={t('tabs.templates')}>
+      <EmptyView
+        icon="trash-outline"
+        title={t('templates.deleted')}
+        actions={[{ label: t('common.done'), onPress: navigation.goBack }]}
+      />
+    </ScrollLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
+  buttons: { flexDirection: 'row', gap: SPACING.md },
+  button: { flex: 1 },
+});
