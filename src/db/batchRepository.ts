@@ -62,3 +62,8 @@ export function getBatchCounts(database: Database, batchId: string): BatchCounts
   );
   return counts;
 }
+
+/** Deletes the batch with its roster and recipients. It must have no certificates. */
+export function deleteBatchRow(database: Database, batchId: string): void {
+  database.runStatement('DELETE FROM batches WHERE id = ?', [batchId]);
+}

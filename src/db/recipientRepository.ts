@@ -52,3 +52,12 @@ export function listPendingRecipients(
 export function deleteRecipients(database: Database, batchId: string): void {
   database.runStatement('DELETE FROM recipients WHERE batchId = ?', [batchId]);
 }
+
+/** Returns the index after the last recipient of the batch, or 0 if it has none. */
+export function getNextRowIndex(database: Database, batchId: string): number {
+  const [{ rowIndex }] = database.selectRows<{ rowIndex: number | null }>(
+    'SELECT max(rowIndex) AS rowIndex FROM recipients WHERE batchId = ?',
+    [batchId],
+  );
+  return rowIndex === null ? 0 : rowIndex + 1;
+}

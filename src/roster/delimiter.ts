@@ -32,9 +32,9 @@ function isNameHeader(text: string): boolean {
 }
 
 function isHeaderLine(line: string, delimiter: Delimiter): boolean {
-  // "Last, First" heads one column.
-  if (delimiter === 'comma' && line.includes(', ') && isNameHeader(line)) return false;
   const cells = line.split(DELIMITER_CHARACTERS[delimiter]).filter((cell) => cell.trim() !== '');
+  // "Last, First" and "Name (Last, First)" head one column.
+  if (delimiter === 'comma' && line.includes(', ') && cells.every(isNameHeader)) return false;
   return cells.length > 1 && cells.some(isNameHeader);
 }
 

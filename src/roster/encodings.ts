@@ -24,6 +24,7 @@ export type RosterEncoding = keyof typeof ENCODING_LANGUAGES;
 
 export interface EncodingPreview {
   encoding: RosterEncoding;
+  languages: LanguageTag[];
   /** The first cells that differ between encodings. */
   text: string;
 }
@@ -45,7 +46,11 @@ function buildPreview(sample: Uint8Array, encoding: RosterEncoding): EncodingPre
   const cells = decodeText(sample, encoding)
     .split(/[,;"\t\r\n]/)
     .filter((cell) => /[^ -~]/.test(cell));
-  return { encoding, text: [...new Set(cells)].slice(0, PREVIEW_CELL_COUNT).join(' · ') };
+  return {
+    encoding,
+    languages: ENCODING_LANGUAGES[encoding],
+    text: [...new Set(cells)].slice(0, PREVIEW_CELL_COUNT).join(' · '),
+  };
 }
 
 /**
@@ -58,10 +63,9 @@ export function listEncodingPreviews(bytes: Uint8Array, language: LanguageTag): 
     Math.max(0, centreIndex - PREVIEW_BYTE_COUNT),
     centreIndex + PREVIEW_BYTE_COUNT,
   );
-  const getRank = (encoding: RosterEncoding): number =>
-    ENCODING_LANGUAGES[encoding].some((candidate) => candidate === language) ? 0 : 1;
+  const getRank = ({ languages }: EncodingPreview): number => (languages.includes(language) ? 0 : 1);
   return (Object.keys(ENCODING_LANGUAGES) as RosterEncoding[])
-    .sort((first, second) => getRank(first) - getRank(second))
     .map((encoding) => buildPreview(sample, encoding))
-    .filter(({ encoding, text }) => encoding === 'utf-8' || !text.includes(REPLACEMENT_CHARACTER));
+    .filter(({ encoding, text }) => encoding === 'utf-8' || !text.includes(REPLACEMENT_CHARACTER))
+    .sort((first, second) => getRank(first) - getRank(second));
 }

@@ -6,12 +6,16 @@ import type { RosterGrid, RosterRow } from './types';
 const MAX_COLUMN_COUNT = 256;
 
 const FORMULA_ERROR = /^#(?:N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NULL!|NUM!)$/;
-/** A rule under a header, as in a Markdown table. */
-const HORIZONTAL_RULE = /^:?[-=]{3,}:?$/;
+/** The rule under the header, or the code fence, of a table that was copied from a chat. */
+const MARKDOWN_SYNTAX = /^(?::?[-=]{3,}:?|```\w*)$/;
 
 export function cleanCell(text: string): string {
   const cell = trimPadding(text.normalize('NFC').replace(/\r\n?/g, '\n'));
-  return FORMULA_ERROR.test(cell) || HORIZONTAL_RULE.test(cell) ? '' : cell;
+  return FORMULA_ERROR.test(cell) || MARKDOWN_SYNTAX.test(cell) ? '' : cell;
+}
+
+export function getColumnLabel(columnIndex: number): string {
+  return loadSheetJs().utils.encode_col(columnIndex);
 }
 
 export function hasText(row: RosterRow): boolean {
@@ -37,7 +41,7 @@ export function buildGrid(sparseRows: RosterRow[]): RosterGrid {
   }
   const columnIndexes = [...usedIndexes].sort((first, second) => first - second);
   return {
-    columnLabels: columnIndexes.map((index) => loadSheetJs().utils.encode_col(index)),
+    columnLabels: columnIndexes.map(getColumnLabel),
     rows: sparseRows
       .filter(hasText)
       .map((row) => ({ ...row, cells: columnIndexes.map((index) => row.cells[index] ?? '') })),

@@ -1,4 +1,5 @@
 export { hasColumnRole, isNameRole, setColumnRole } from './columnRoles';
+export { createDraftRoster, createRosterFromRecipients, listDraftRecipients } from './draftRoster';
 export { listEncodingPreviews, type EncodingPreview, type RosterEncoding } from './encodings';
 export { listDataRows } from './grid';
 export { findHeaderRowNumber, HEADER_SEARCH_ROW_COUNT } from './headerRow';

@@ -9,6 +9,7 @@ import type {
   ReadOptions,
   RosterContent,
   RosterGrid,
+  RosterSheet,
   RosterSource,
   RosterTable,
   TableOptions,
@@ -25,6 +26,8 @@ const MARKUP_START = /^\s*<(?:\?xml|!doctype|html|table)/i;
 const OTHER_FORMAT = /[\u0000-\u0008]|^(?:%PDF|\{\\rtf|\[?\s*\{\s*")/;
 /** A byte order mark that survived a copy, and the end-of-file mark of DOS programs. */
 const FILE_MARKS = /^\ufeff|\u001a$/g;
+
+const MAX_COVER_ROW_COUNT = 5;
 
 /** Throws `rosterTooLarge` if `byteCount` is over the limit. */
 export function checkRosterSize(byteCount: number): void {
@@ -70,6 +73,12 @@ export function readRosterContent(source: RosterSource, encoding?: string): Rost
   return readFileContent(source.fileName, source.bytes, encoding);
 }
 
+/** Returns the first sheet, unless it is a cover of a few lines and a later sheet has a header. */
+function getDefaultSheet(sheets: RosterSheet[]): RosterSheet {
+  if (sheets[0].rows.length > MAX_COVER_ROW_COUNT) return sheets[0];
+  return sheets.find((sheet) => findHeaderRowNumber(sheet) !== null) ?? sheets[0];
+}
+
 function findTable(content: RosterContent, options: TableOptions): RosterTable | null {
   if (content.kind === 'text') {
     const grid = readDelimitedText(content.text.replace(FILE_MARKS, ''), options.delimiter);
@@ -77,7 +86,7 @@ function findTable(content: RosterContent, options: TableOptions): RosterTable |
   }
   if (content.sheets.length === 0) return null;
   const { name, ...grid } =
-    content.sheets.find((sheet) => sheet.name === options.sheetName) ?? content.sheets[0];
+    content.sheets.find((sheet) => sheet.name === options.sheetName) ?? getDefaultSheet(content.sheets);
   return { ...grid, sheetNames: content.sheets.map((sheet) => sheet.name), sheetName: name, delimiter: null };
 }
 

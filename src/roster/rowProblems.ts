@@ -1,9 +1,10 @@
 import type { RecipientFields } from '../domain/records';
-import { REPLACEMENT_CHARACTER } from './encodings';
 import type { RosterRow, RosterTable, RowProblem } from './types';
 
+/** The replacement character of a decoder, or a control character other than whitespace. */
+const UNPRINTABLE_CHARACTER = /[\ufffd\u0000-\u0008\u000e-\u001f\u007f-\u009f]/;
 /** UTF-8 that an earlier program read as Windows-1252: "JosÃ©", "Oâ€™Neil", "Ð˜Ð²Ð°Ð½". */
-const MOJIBAKE = /[ÂÃÄÅÐÑ][\u0080-\u009f\u00a1-\u00ba\u00bc-\u00bf]|â€/;
+const MOJIBAKE = /[ÂÃÄÅÐÑ][\u00a1-\u00ba\u00bc-\u00bf]|â€/;
 /** Excel writes "?" for each character that the code page of a CSV file lacks. */
 const LOST_CHARACTERS = /\?[?\p{L}]/u;
 const UNCLOSED_QUOTE = /^"[^"]*$/;
@@ -34,7 +35,7 @@ export function findDamage(
   { name, group, organization, extra }: RecipientFields,
 ): RowProblem | null {
   const printedText = [name, group, organization, ...Object.values(extra)].join(' ');
-  if (printedText.includes(REPLACEMENT_CHARACTER)) return 'garbledText';
+  if (UNPRINTABLE_CHARACTER.test(printedText)) return 'garbledText';
   if (row.isFixed) return null;
   if (MOJIBAKE.test(printedText) || LOST_CHARACTERS.test(name)) return 'garbledText';
   if (row.cells.some((cell) => UNCLOSED_QUOTE.test(cell))) return 'unclosedQuote';

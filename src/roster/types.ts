@@ -1,7 +1,12 @@
 import type { FieldMap, RecipientFields } from '../domain/records';
 
-export type RosterSource =
-  { kind: 'paste'; text: string } | { kind: 'file'; fileName: string; bytes: Uint8Array };
+export interface RosterFile {
+  kind: 'file';
+  fileName: string;
+  bytes: Uint8Array;
+}
+
+export type RosterSource = RosterFile | { kind: 'paste'; text: string };
 
 export const DELIMITERS = ['tab', 'semicolon', 'pipe', 'comma', 'none'] as const;
 export type Delimiter = (typeof DELIMITERS)[number];
@@ -77,4 +82,19 @@ export interface RosterValidation {
   recipients: RecipientFields[];
   invalidRows: InvalidRow[];
   duplicateRowNumbers: number[];
+}
+
+export const ROSTER_ORIGINS = ['paste', 'file', 'batch'] as const;
+
+export interface LoadedRoster {
+  origin: (typeof ROSTER_ORIGINS)[number];
+  /** The name of the file or the title of the earlier batch. Empty for pasted text. */
+  sourceName: string;
+  content: RosterContent;
+}
+
+/** The list of a draft batch, with every choice that the user made about it. */
+export interface DraftRoster extends LoadedRoster, Required<TableOptions> {
+  mapping: RosterMapping;
+  fixes: RowFixes;
 }

@@ -1,10 +1,12 @@
-import { getBatch, insertBatch, updateBatch } from '../db/batchRepository';
+import { findDraftRoster } from '../db/batchRosterRepository';
+import { deleteBatchRow, getBatch, insertBatch, updateBatch } from '../db/batchRepository';
 import type { Database } from '../db/database';
 import { deleteUnreferencedDesigns, insertDesign } from '../db/designRepository';
 import { listRecipients } from '../db/recipientRepository';
 import type { CertificateDesign } from '../domain/design';
 import { generateId } from '../domain/ids';
 import type { Batch, BatchValues, FieldMap, RecipientFields } from '../domain/records';
+import { listDraftRecipients } from '../roster';
 
 export interface BatchDraft {
   templateId: string;
@@ -46,6 +48,17 @@ export function updateDraftBatchDesign(
   });
 }
 
+export function renameDraftBatch(database: Database, batchId: string, title: string): void {
+  updateBatch(database, batchId, { title });
+}
+
+export function discardDraftBatch(database: Database, batchId: string): void {
+  database.runTransaction(() => {
+    deleteBatchRow(database, batchId);
+    deleteUnreferencedDesigns(database);
+  });
+}
+
 /** Returns the names of the extra columns, without braces. */
 export function listBatchPlaceholders(database: Database, batchId: string): string[] {
   const columns = getBatch(database, batchId).fieldMap?.columns ?? [];
@@ -54,5 +67,8 @@ export function listBatchPlaceholders(database: Database, batchId: string): stri
 
 /** Returns the first recipient, or null while the batch has no list. */
 export function getBatchSampleRecipient(database: Database, batchId: string): RecipientFields | null {
-  return listRecipients(database, batchId, 0, 1)[0] ?? null;
+  const [stagedRecipient] = listRecipients(database, batchId, 0, 1);
+  if (stagedRecipient) return stagedRecipient;
+  const roster = findDraftRoster(database, batchId);
+  return (roster && listDraftRecipients(roster)[0]) ?? null;
 }
