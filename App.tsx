@@ -3,12 +3,14 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppearanceProvider } from './src/components/AppearanceProvider';
+import { CaptureHost } from './src/components/CaptureHost';
 import { ScreenBackground } from './src/components/layouts/ScreenBackground';
 import { LoadingView } from './src/components/states/LoadingView';
 import { getDeviceLanguage } from './src/domain/deviceLocale';
 import { useCertificateFonts } from './src/hooks/useCertificateFonts';
 import { ServicesContext } from './src/hooks/useServiceContext';
 import { SettingsContext, useStoredSettings } from './src/hooks/useSettings';
+import { useStartupMaintenance } from './src/hooks/useStartupMaintenance';
 import { NavigationRoot } from './src/navigation/NavigationRoot';
 import type { PlatformAdapters } from './src/platform/adapters';
 import { RecoveryScreen } from './src/screens/Recovery/RecoveryScreen';
@@ -27,13 +29,17 @@ function startServices(adapters: PlatformAdapters): StartupResult {
 function StartedApp({ context }: { context: ServiceContext }): ReactElement {
   const settings = useStoredSettings(context.database);
   const areFontsLoaded = useCertificateFonts();
+  useStartupMaintenance(context, areFontsLoaded);
   const language = settings.language ?? getDeviceLanguage(context.getLocales());
   return (
     <ServicesContext value={context}>
       <SettingsContext value={settings}>
         <AppearanceProvider language={language} appearance={settings.appearance}>
           {areFontsLoaded ? (
-            <NavigationRoot />
+            <>
+              <CaptureHost />
+              <NavigationRoot />
+            </>
           ) : (
             <ScreenBackground>
               <LoadingView />
