@@ -1,0 +1,39 @@
+import { AppError } from '../../domain/errors';
+import { MIME_TYPES } from '../../domain/exportFormats';
+import { getFaceModuleId } from '../../platform/faceModules';
+import type { FileStore } from '../../platform/fileStore';
+import { buildCertificateHtml, type HtmlResources } from '../../rendering/buildCertificateHtml';
+import type { Scene } from '../../rendering/scene';
+import { listSceneResources } from '../../rendering/sceneResources';
+import type { ServiceContext } from '../serviceContext';
+
+export type HtmlBuilder = (scenes: Scene[], backdropDataUri?: string) => Promise<string>;
+
+export async function readImageDataUri(fileStore: FileStore, uri: string): Promise<string> {
+  if (!fileStore.hasFile(uri))
+    throw new AppError('certificateImageMissing', `No image file exists at uri ${uri}`);
+  return `data:${uri.endsWith('.png') ? MIME_TYPES.png : MIME_TYPES.jpg};base64,${await fileStore.readBase64(uri)}`;
+}
+
+/** The builder reads each font and image once, however many documents it builds. */
+export function createHtmlBuilder({
+  assetReader,
+  fileStore,
+}: Pick<ServiceContext, 'assetReader' | 'fileStore'>): HtmlBuilder {
+  const resources: HtmlResources = { fontBase64ByFaceId: {}, imageDataUriByPath: {} };
+  return async (scenes, backdropDataUri) => {
+    const { faceIds, imagePaths } = listSceneResources(scenes, {
+      hasSharedBackdrop: Boolean(backdropDataUri),
+    });
+    for (const faceId of faceIds) {
+      resources.fontBase64ByFaceId[faceId] ??= await assetReader.readAssetBase64(getFaceModuleId(faceId));
+    }
+    for (const path of imagePaths) {
+      resources.imageDataUriByPath[path] ??= await readImageDataUri(
+        fileStore,
+        fileStore.getDocumentUri(path),
+      );
+    }
+    return buildCertificateHtml(scenes, { ...resources, backdropDataUri });
+  };
+}

@@ -1,0 +1,33 @@
+import type { CertificateDesign, FieldValues } from '../domain/design';
+import { DOTS_PER_INCH, getPixelSize, type FileOptions } from '../domain/exportFormats';
+import { setImageDensity } from '../domain/imageDensity';
+import { layoutCertificate } from '../rendering/layoutCertificate';
+import type { Scene } from '../rendering/scene';
+import { writeSinglePagePdf } from './pdf/assemblePdf';
+import { createHtmlBuilder } from './pdf/htmlBuilder';
+import { countPageDictionaries, parsePrintedPages } from './pdf/pdfPages';
+import type { ServiceContext } from './serviceContext';
+
+async function printScene(context: ServiceContext, scene: Scene, outputUri: string): Promise<void> {
+  const { printer, fileStore } = context;
+  const html = await createHtmlBuilder(context)([scene]);
+  await printer.printToPdf(html, { page: { width: scene.width, height: scene.height }, outputUri });
+  const pdf = await fileStore.readBytes(outputUri);
+  if (countPageDictionaries(pdf) === 1) return;
+  const [page] = await parsePrintedPages(pdf, 1);
+  await writeSinglePagePdf(fileStore, page, outputUri);
+}
+
+/** Writes one certificate to `outputUri`, as an image or as a vector PDF of exactly one page. */
+export async function renderCertificate(
+  context: ServiceContext,
+  { design, values }: { design: CertificateDesign; values: FieldValues },
+  { format, quality, outputUri }: FileOptions & { outputUri: string },
+): Promise<void> {
+  const { captureQueue, fileStore } = context;
+  const scene = layoutCertificate(design, values);
+  if (format === 'pdf') return printScene(context, scene, outputUri);
+  await captureQueue.captureScene({ scene, format, outputUri, ...getPixelSize(design, quality) });
+  const image = await fileStore.readBytes(outputUri);
+  fileStore.writeBytes(outputUri, setImageDensity(image, format, DOTS_PER_INCH[quality]));
+}
