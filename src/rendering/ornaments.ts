@@ -1,6 +1,6 @@
 // An ornament names its paints by role, so its geometry is computed once and shared by all palettes.
-import type { PaletteId } from '../domain/designOptions';
-import { createCache } from './cache';
+import { PALETTE_IDS, type PaletteId } from '../domain/designOptions';
+import { createBoundedCache } from './boundedCache';
 import { mixColors } from './colors';
 import { createDiagonalGradient } from './gradients';
 import type { Palette } from './palette';
@@ -9,6 +9,7 @@ import type { Paint, PathShape, PathStyle } from './shapes';
 
 const BLACK = '#000000';
 const WHITE = '#FFFFFF';
+const METAL_SHEEN = '#FFF0C2';
 const LEAF_GREEN = '#5F8A6E';
 
 interface RolePaints {
@@ -18,6 +19,8 @@ interface RolePaints {
   primary: Paint;
   primaryDark: Paint;
   primaryLight: Paint;
+  /** Close to `paper`. */
+  primaryFaint: Paint;
   primaryGradient: Paint;
   secondary: Paint;
   secondaryLight: Paint;
@@ -27,6 +30,8 @@ interface RolePaints {
   metalGradient: Paint;
   /** Thin lines on `paper`: `primary`, or `metal` on dark paper. */
   line: Paint;
+  /** Background patterns, at a low opacity. */
+  watermark: Paint;
   leafDark: Paint;
   leafLight: Paint;
   nameLight: Paint;
@@ -41,14 +46,14 @@ export interface Ornament extends Omit<PathStyle, 'fill' | 'stroke'> {
   stroke?: PaintRole;
 }
 
-const getCachedPaints = createCache<RolePaints>();
+const paintCache = createBoundedCache<RolePaints>(PALETTE_IDS.length);
 
 function buildRolePaints(palette: Palette): RolePaints {
   const { paper, primary, secondary, metal, metalGradient, isDark } = palette;
   const primaryDark = mixColors(primary, BLACK, 0.3);
   const primaryShaded = mixColors(primary, BLACK, 0.14);
   const leafDark = mixColors(LEAF_GREEN, isDark ? metal : primaryDark, 0.36);
-  const tintedPaper = isDark ? mixColors(paper, primary, 0.85) : mixColors(paper, secondary, 0.15);
+  const tintedPaper = isDark ? mixColors(paper, primary, 0.85) : mixColors(paper, metal, 0.17);
   const [glowCenter, glowEdge] = isDark ? [tintedPaper, paper] : [paper, tintedPaper];
   return {
     paper,
@@ -63,22 +68,24 @@ function buildRolePaints(palette: Palette): RolePaints {
     primary,
     primaryDark,
     primaryLight: mixColors(primary, WHITE, 0.16),
+    primaryFaint: mixColors(paper, primary, isDark ? 0.55 : 0.14),
     primaryGradient: createDiagonalGradient([primaryShaded, mixColors(primary, WHITE, 0.05), primaryShaded]),
     secondary,
     secondaryLight: mixColors(secondary, WHITE, 0.55),
     metal,
-    metalLight: mixColors(metal, WHITE, 0.3),
+    metalLight: mixColors(metal, METAL_SHEEN, 0.36),
     metalGradient,
     line: isDark ? metal : primary,
+    watermark: isDark ? secondary : metal,
     leafDark,
     leafLight: isDark ? LEAF_GREEN : mixColors(leafDark, paper, 0.48),
-    nameLight: mixColors(palette.nameText, WHITE, 0.24),
+    nameLight: mixColors(palette.nameText, WHITE, 0.28),
     accentLight: mixColors(palette.accentText, WHITE, 0.3),
   };
 }
 
 export function paintOrnaments(ornaments: Ornament[], paletteId: PaletteId): PathShape[] {
-  const paints = getCachedPaints(paletteId, () => buildRolePaints(PALETTES[paletteId]));
+  const paints = paintCache.getOrCreate(paletteId, () => buildRolePaints(PALETTES[paletteId]));
   return ornaments.map(({ fill, stroke, ...path }) => ({
     kind: 'path',
     ...path,

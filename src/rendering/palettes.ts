@@ -12,7 +12,7 @@ const GOLD = createMetal('#9E7427', '#B88A35', '#DDBB67');
 const BRIGHT_GOLD = createMetal('#B58C3C', '#D4B264', '#F4E1A4');
 const ROSE_GOLD = createMetal('#AC705A', '#C48A72', '#E6B9A2');
 const COPPER = createMetal('#A5672F', '#C2854A', '#E5B57E');
-const SILVER = createMetal('#7C8898', '#96A2B2', '#C6CFDB');
+const SILVER = createMetal('#64788F', '#8296AD', '#B2C1D3');
 const YELLOW = createMetal('#F09E12', '#F7B31F', '#FFCE4A');
 
 const LIGHT_PAPER = { isDark: false, onPrimary: '#FFFFFF' };
@@ -153,7 +153,7 @@ export const PALETTES: Record<PaletteId, Palette> = {
   },
   lavender: {
     ...LIGHT_PAPER,
-    ...SILVER,
+    ...GOLD,
     paper: '#FDFBFF',
     titleText: '#52409A',
     nameText: '#40317C',
@@ -164,7 +164,7 @@ export const PALETTES: Record<PaletteId, Palette> = {
   },
   slate: {
     ...LIGHT_PAPER,
-    ...SILVER,
+    ...GOLD,
     paper: '#FFFFFF',
     titleText: '#1F2D40',
     nameText: '#1F2D40',
@@ -189,7 +189,7 @@ export const PALETTES: Record<PaletteId, Palette> = {
     ...YELLOW,
     paper: '#FFFEF8',
     titleText: '#2B3A8C',
-    nameText: '#BE2438',
+    nameText: '#CC1030',
     bodyText: '#3A4160',
     accentText: '#7436C4',
     primary: '#3566DB',

@@ -36,8 +36,8 @@ function placeMotif(motif: Motif, paints: MotifPaints, scale: number, y: number 
 function buildLaurelEmblem(motif: Motif, colors: EmblemColors): Shape[] {
   const paints = getPaintsOnPaper(colors);
   return [
-    { kind: 'path', pathData: buildWreathPath({ x: 0, y: -1 }, 42, 9, 112), fill: paints.accent },
-    placeMotif(motif, paints, 0.6, -7),
+    { kind: 'path', pathData: buildWreathPath({ x: 0, y: -1 }, 42, 9, 110), fill: paints.accent },
+    placeMotif(motif, paints, 0.56, -5),
   ];
 }
 

@@ -5,11 +5,15 @@ import {
   buildDiamondPath,
   buildFlowerPath,
   buildLeafPath,
+  buildSymmetricPath,
+  createMatrix,
+  formatPoint,
   formatPoints,
   insetPage,
   isLandscape,
   mirrorHorizontally,
   repeatPath,
+  transformPath,
   type Point,
 } from '../geometry';
 import type { Ornament } from '../ornaments';
@@ -20,8 +24,10 @@ interface ArchProportions {
   pierWidth: number;
   /** The y at which the sides start to curve. */
   springY: number;
-  /** The point at which the curve of the side meets the curve of the apex. */
-  shoulder: Point;
+  /** The y of the control point above the spring. */
+  shoulderY: number;
+  /** The distances from the apex to its control points. */
+  apexHandle: Point;
   roseWindow: { center: Point; radius: number };
   safeInsetX: number;
   safeTop: number;
@@ -29,50 +35,43 @@ interface ArchProportions {
 
 const PORTRAIT_ARCH: ArchProportions = {
   pierWidth: 32,
-  springY: 250,
-  shoulder: { x: 168, y: 84 },
-  roseWindow: { center: { x: 60, y: 60 }, radius: 33 },
+  springY: 232,
+  shoulderY: 106,
+  apexHandle: { x: 104, y: 58 },
+  roseWindow: { center: { x: 58, y: 58 }, radius: 32 },
   safeInsetX: 97,
   safeTop: 146,
 };
 const LANDSCAPE_ARCH: ArchProportions = {
   pierWidth: 74,
-  springY: 180,
-  shoulder: { x: 220, y: 60 },
-  roseWindow: { center: { x: 54, y: 54 }, radius: 28 },
+  springY: 166,
+  shoulderY: 56,
+  apexHandle: { x: 150, y: 44 },
+  roseWindow: { center: { x: 53, y: 53 }, radius: 27 },
   safeInsetX: 116,
   safeTop: 124,
 };
-const APEX_Y = 22;
-const SILL_HEIGHT = 30;
+const APEX_Y = 28;
+const SILL_HEIGHT = 32;
 const SAFE_BOTTOM_INSET = 56;
-const LANCET = { centerX: 43, halfWidth: 15, top: 150, paneHeight: 40 };
+const LANCET = { centerX: 41, halfWidth: 15, top: 150, paneHeight: 40 };
 
 function getProportions(page: Size): ArchProportions {
   return isLandscape(page) ? LANDSCAPE_ARCH : PORTRAIT_ARCH;
 }
 
-/** Returns the ogee opening, reduced by `inset` on every side. */
+/** Returns the pointed opening, reduced by `inset` on every side. */
 function buildOpening(page: Size, inset: number): string {
-  const { pierWidth, springY, shoulder } = getProportions(page);
-  const mirrorPoint = ({ x, y }: Point): Point => ({ x: page.width - x, y });
-  const apex = { x: page.width / 2, y: APEX_Y + inset * 1.4 };
-  const slope = (0.72 * (shoulder.y - APEX_Y - 18)) / (apex.x - shoulder.x);
-  const base = { x: pierWidth + inset, y: page.height - SILL_HEIGHT - inset };
-  const joint = { x: shoulder.x + inset * slope, y: shoulder.y + inset };
-  const spring = { x: base.x, y: springY };
-  const curvePoints = [
-    { x: base.x, y: springY - (springY - joint.y) * 0.58 },
-    { x: joint.x - 80, y: joint.y + 80 * slope },
-    joint,
-    { x: joint.x + 56, y: joint.y - 56 * slope },
-    { x: apex.x - 30, y: apex.y + 34 - inset * 0.3 },
-  ];
-  const mirroredPoints = [spring, ...curvePoints].map(mirrorPoint).reverse();
-  return (
-    `M${formatPoints(base)}L${formatPoints(spring)}C${formatPoints(...curvePoints, apex, ...mirroredPoints)}` +
-    `L${formatPoints(mirrorPoint(base))}Z`
+  const { pierWidth, springY, shoulderY, apexHandle } = getProportions(page);
+  const sideX = page.width / 2 - pierWidth - inset;
+  const apexY = APEX_Y + inset * 1.1;
+  const curve = formatPoints(
+    { x: apexHandle.x, y: apexY + apexHandle.y },
+    { x: sideX, y: shoulderY + inset * 0.7 },
+    { x: sideX, y: springY },
   );
+  const half = `M${formatPoint(0, apexY)}C${curve}L${formatPoint(sideX, page.height - SILL_HEIGHT - inset)}`;
+  return transformPath(buildSymmetricPath(half), createMatrix({ x: page.width / 2, y: 0 }));
 }
 
 /** Returns the stained glass window of a landscape pier. */
@@ -112,7 +111,7 @@ function buildOrnaments(page: Size): Ornament[] {
     },
     { pathData: mirrorHorizontally(petals + lancet.glass, axisX), fill: 'secondary', opacity: 0.6 },
     {
-      pathData: buildBorderPath(page, 14) + mirrorHorizontally(tracery, axisX),
+      pathData: buildBorderPath(page, 14) + buildOpening(page, -7) + mirrorHorizontally(tracery, axisX),
       stroke: 'metalLight',
       strokeWidth: 0.8,
     },

@@ -63,7 +63,7 @@ function buildOrnaments(page: Size): Ornament[] {
 }
 
 function getSafeArea(page: Size): Box {
-  return isLandscape(page) ? insetPage(page, 102, 72) : insetPage(page, 74, 102);
+  return isLandscape(page) ? insetPage(page, 102, 72) : insetPage(page, 76, 100);
 }
 
 export const artDecoFrame: Frame = { name: 'artDeco', defaultPaletteId: 'onyx', buildOrnaments, getSafeArea };

@@ -57,7 +57,7 @@ function buildFoliage(): Ornament[] {
     buildBerrySprig(createStem(34, 150, 62, 228)) +
     mirrorDiagonally(buildBerrySprig(createStem(130, 40, 186, 12)));
   return [
-    { pathData: eucalyptus, fill: 'leafLight', opacity: 0.85 },
+    { pathData: eucalyptus, fill: 'leafLight' },
     { pathData: olive, fill: 'leafDark' },
     { pathData: berries, fill: 'metal' },
   ];
@@ -81,15 +81,7 @@ function buildFlowers(): Ornament[] {
 }
 
 function buildOrnaments(page: Size): Ornament[] {
-  const bouquet: Ornament[] = [
-    {
-      pathData: 'M0 0L236 0C226 50 170 78 118 80C92 82 80 96 78 122C74 170 44 204 0 212Z',
-      fill: 'secondary',
-      opacity: 0.16,
-    },
-    ...buildFoliage(),
-    ...buildFlowers(),
-  ];
+  const bouquet = [...buildFoliage(), ...buildFlowers()];
   return [
     { pathData: buildBorderPath(page, 34), stroke: 'metalGradient', strokeWidth: 1.4 },
     { pathData: buildBorderPath(page, 39), stroke: 'metal', strokeWidth: 0.4 },
@@ -98,7 +90,7 @@ function buildOrnaments(page: Size): Ornament[] {
 }
 
 function getSafeArea(page: Size): Box {
-  return isLandscape(page) ? insetPage(page, 108, 88) : insetPage(page, 90, 100);
+  return isLandscape(page) ? insetPage(page, 104, 84) : insetPage(page, 90, 100);
 }
 
 export const botanicalFrame: Frame = {

@@ -8,28 +8,28 @@ import {
   repeatPath,
   transformPath,
 } from '../geometry';
-import type { Ornament } from '../ornaments';
+import type { Ornament, PaintRole } from '../ornaments';
 import type { Frame } from './frame';
 
 const TILE_SIZE = 42;
 
-/** Each tile is two triangles, upper left then lower right, named by a key of `TRIANGLE_STYLES` or `.` for none. */
+/** Each tile is two triangles, upper left then lower right, named by a key of `TRIANGLE_ROLES` or `.` for none. */
 const MOSAIC_ROWS = ['dd dp pd ps pl mt l. .t t.', 'dp pl sp t. s. t.', 'pd mt', 'ps t.', 'lt', 's.', 't.'];
 
-const TRIANGLE_STYLES: Record<string, Omit<Ornament, 'pathData'>> = {
-  t: { fill: 'line', opacity: 0.14 },
-  l: { fill: 'primaryLight' },
-  p: { fill: 'primary' },
-  d: { fill: 'primaryDark' },
-  s: { fill: 'secondary' },
-  m: { fill: 'metalLight' },
+const TRIANGLE_ROLES: Record<string, PaintRole> = {
+  t: 'primaryFaint',
+  l: 'primaryLight',
+  p: 'primary',
+  d: 'primaryDark',
+  s: 'secondary',
+  m: 'metalLight',
 };
 
-function buildTriangles(styleKey: string): string {
+function buildTriangles(roleKey: string): string {
   const triangles = MOSAIC_ROWS.flatMap((row, rowIndex) =>
     row.split(' ').map(([upperKey, lowerKey], columnIndex) => {
-      const upper = upperKey === styleKey ? 'M0 0L1 0L0 1Z' : '';
-      const lower = lowerKey === styleKey ? 'M1 0L1 1L0 1Z' : '';
+      const upper = upperKey === roleKey ? 'M0 0L1 0L0 1Z' : '';
+      const lower = lowerKey === roleKey ? 'M1 0L1 1L0 1Z' : '';
       const tile = createMatrix({ x: columnIndex * TILE_SIZE, y: rowIndex * TILE_SIZE, scale: TILE_SIZE });
       return transformPath(upper + lower, tile);
     }),
@@ -46,9 +46,9 @@ function buildOrnaments(page: Size): Ornament[] {
     ),
   );
   return [
-    ...Object.entries(TRIANGLE_STYLES).map(([styleKey, style]) => ({
-      pathData: copyToOppositeCorner(buildTriangles(styleKey), page),
-      ...style,
+    ...Object.entries(TRIANGLE_ROLES).map(([roleKey, fill]) => ({
+      pathData: copyToOppositeCorner(buildTriangles(roleKey), page),
+      fill,
     })),
     { pathData: copyToOppositeCorner(bracket, page), stroke: 'line', strokeWidth: 1 },
     { pathData: copyToOppositeCorner(dots, page), fill: 'secondary' },
@@ -56,7 +56,7 @@ function buildOrnaments(page: Size): Ornament[] {
 }
 
 function getSafeArea(page: Size): Box {
-  return isLandscape(page) ? insetPage(page, 102, 92) : insetPage(page, 92, 100);
+  return isLandscape(page) ? insetPage(page, 102, 90) : insetPage(page, 92, 100);
 }
 
 export const geometricFrame: Frame = {

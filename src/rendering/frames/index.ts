@@ -1,6 +1,6 @@
 import { FRAME_ID, type FrameId, type PaletteId } from '../../domain/designOptions';
 import type { Size } from '../../domain/geometry';
-import { createCache } from '../cache';
+import { createBoundedCache } from '../boundedCache';
 import { paintOrnaments, type Ornament } from '../ornaments';
 import type { Shape } from '../shapes';
 import { archFrame } from './arch';
@@ -32,14 +32,15 @@ export const FRAMES: Record<FrameId, Frame> = {
   [FRAME_ID.letterhead]: letterheadFrame,
 };
 
-const getCachedOrnaments = createCache<Ornament[]>();
-const getCachedShapes = createCache<Shape[]>();
+const MAX_CACHE_ENTRY_COUNT = 200;
+const ornamentCache = createBoundedCache<Ornament[]>(MAX_CACHE_ENTRY_COUNT);
+const shapeCache = createBoundedCache<Shape[]>(MAX_CACHE_ENTRY_COUNT);
 
 /** Equal arguments return the same array, so that a memoized view skips the frame. */
 export function getFrameShapes(frameId: FrameId, page: Size, paletteId: PaletteId): Shape[] {
   const geometryKey = `${frameId}:${page.width}x${page.height}`;
-  return getCachedShapes(`${geometryKey}:${paletteId}`, () => {
-    const ornaments = getCachedOrnaments(geometryKey, () => FRAMES[frameId].buildOrnaments(page));
+  return shapeCache.getOrCreate(`${geometryKey}:${paletteId}`, () => {
+    const ornaments = ornamentCache.getOrCreate(geometryKey, () => FRAMES[frameId].buildOrnaments(page));
     return paintOrnaments(ornaments, paletteId);
   });
 }

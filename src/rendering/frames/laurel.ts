@@ -12,6 +12,7 @@ import {
   mirrorHorizontally,
   mirrorToCorners,
   repeatOnEdges,
+  repeatPath,
   type Point,
 } from '../geometry';
 import type { Ornament } from '../ornaments';
@@ -19,17 +20,35 @@ import type { Frame } from './frame';
 
 const GARLAND_INSET = 48;
 const CORNER: Point = { x: GARLAND_INSET, y: GARLAND_INSET };
-const LEAF_PAIR_SPACING = 16;
+const BRANCH_START = 10;
+const LEAF_PAIR_SPACING = 23;
 
 function getBranchEnd(edgeLength: number): number {
   return edgeLength * 0.3;
 }
 
+function getLeafPairCount(edgeLength: number): number {
+  return Math.round(getBranchEnd(edgeLength) / LEAF_PAIR_SPACING);
+}
+
+function buildEdgeBerries(length: number): string {
+  const pairCount = getLeafPairCount(length);
+  const pitch = (getBranchEnd(length) - BRANCH_START) / pairCount;
+  const berries = repeatPath(pairCount, (index) =>
+    buildCirclePath({ x: BRANCH_START + (index + 0.6) * pitch, y: 0 }, 2.6 - index / pairCount),
+  );
+  return mirrorHorizontally(berries, length / 2);
+}
+
 function buildEdgeBranches(length: number): string {
   const endX = getBranchEnd(length);
   const branch = buildBranchPath(
-    { start: { x: 12, y: 0 }, control: { x: endX * 0.6, y: 0 }, end: { x: endX, y: 0 } },
-    { pairCount: Math.round(endX / LEAF_PAIR_SPACING), leafLength: 27, widthRatio: 0.22, spreadDegrees: 31 },
+    {
+      start: { x: BRANCH_START, y: 0 },
+      control: { x: (BRANCH_START + endX) / 2, y: 0 },
+      end: { x: endX, y: 0 },
+    },
+    { pairCount: getLeafPairCount(length), leafLength: 30, widthRatio: 0.25, spreadDegrees: 30 },
   );
   return mirrorHorizontally(branch, length / 2);
 }
@@ -54,6 +73,7 @@ function buildOrnaments(page: Size): Ornament[] {
     { pathData: buildBandPath(page, 13, 21), fill: 'primary', fillRule: 'evenodd' },
     { pathData: buildBorderPath(page, 25), stroke: 'metalGradient', strokeWidth: 1.2 },
     { pathData: repeatOnEdges(page, GARLAND_INSET, buildEdgeBranches), fill: 'metalGradient' },
+    { pathData: repeatOnEdges(page, GARLAND_INSET, buildEdgeBerries), fill: 'line' },
     { pathData: repeatOnEdges(page, GARLAND_INSET, buildEdgeRules), stroke: 'metal', strokeWidth: 0.8 },
     { pathData: repeatOnEdges(page, GARLAND_INSET, buildEdgeStars), fill: 'line' },
     {

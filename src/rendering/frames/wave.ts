@@ -41,7 +41,7 @@ function buildOrnaments(page: Size): Ornament[] {
 }
 
 function getSafeArea(page: Size): Box {
-  return isLandscape(page) ? insetPage(page, 114, 90) : insetPage(page, 84, 100);
+  return isLandscape(page) ? insetPage(page, 114, 87) : insetPage(page, 84, 100);
 }
 
 export const waveFrame: Frame = { name: 'wave', defaultPaletteId: 'royal', buildOrnaments, getSafeArea };

@@ -3,7 +3,7 @@ import { buildPolygonPath } from './primitives';
 import { mirrorHorizontally } from './symmetry';
 
 const WREATH_START_DEGREES = 102;
-const WREATH_STEM_START_DEGREES = 91;
+const WREATH_STEM_START_DEGREES = 90;
 const WREATH_STEM_POINT_COUNT = 19;
 
 /** A quadratic curve. */

@@ -1,6 +1,6 @@
 import type { PaletteId, PatternId } from '../../domain/designOptions';
 import type { Box, Size } from '../../domain/geometry';
-import { createCache } from '../cache';
+import { createBoundedCache } from '../boundedCache';
 import { buildBorderPath, buildRectanglePath, insetPage } from '../geometry';
 import { paintOrnaments, type Ornament } from '../ornaments';
 import type { Shape } from '../shapes';
@@ -28,8 +28,9 @@ const PATTERN_BUILDERS: Record<PatternId, (page: Size, safeArea: Box) => Ornamen
   stars: buildStars,
 };
 
-const getCachedOrnaments = createCache<Ornament[]>();
-const getCachedShapes = createCache<Shape[]>();
+const MAX_CACHE_ENTRY_COUNT = 200;
+const ornamentCache = createBoundedCache<Ornament[]>(MAX_CACHE_ENTRY_COUNT);
+const shapeCache = createBoundedCache<Shape[]>(MAX_CACHE_ENTRY_COUNT);
 
 /** Returns the background, which is drawn under the frame. Equal arguments return the same array. */
 export function getPatternShapes(
@@ -40,8 +41,10 @@ export function getPatternShapes(
 ): Shape[] {
   const { x, y, width, height } = safeArea;
   const geometryKey = [patternId, page.width, page.height, x, y, width, height].join(':');
-  return getCachedShapes(`${geometryKey}:${paletteId}`, () => {
-    const ornaments = getCachedOrnaments(geometryKey, () => PATTERN_BUILDERS[patternId](page, safeArea));
+  return shapeCache.getOrCreate(`${geometryKey}:${paletteId}`, () => {
+    const ornaments = ornamentCache.getOrCreate(geometryKey, () =>
+      PATTERN_BUILDERS[patternId](page, safeArea),
+    );
     return paintOrnaments(ornaments, paletteId);
   });
 }

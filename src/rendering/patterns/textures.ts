@@ -31,7 +31,7 @@ export function buildDots(page: Size): Ornament[] {
   const pathData = repeatOnGrid(page, 32, (center) =>
     buildLinePath(center, { x: center.x + 0.1, y: center.y }),
   );
-  return [{ pathData, stroke: 'metal', strokeWidth: 2.8, isRounded: true, opacity: 0.2 }];
+  return [{ pathData, stroke: 'watermark', strokeWidth: 2.8, isRounded: true, opacity: 0.2 }];
 }
 
 export function buildLattice({ width, height }: Size): Ornament[] {
@@ -41,7 +41,12 @@ export function buildLattice({ width, height }: Size): Ornament[] {
     buildLinePath({ x: index * spacing, y: 0 }, { x: index * spacing - run, y: height }),
   );
   return [
-    { pathData: mirrorHorizontally(diagonals, width / 2), stroke: 'metal', strokeWidth: 0.5, opacity: 0.17 },
+    {
+      pathData: mirrorHorizontally(diagonals, width / 2),
+      stroke: 'watermark',
+      strokeWidth: 0.7,
+      opacity: 0.2,
+    },
   ];
 }
 
@@ -57,12 +62,12 @@ export function buildWaves({ width, height }: Size): Ornament[] {
     });
     return `M${formatPoint(0, y)}${arcs}`;
   });
-  return [{ pathData, stroke: 'line', strokeWidth: 0.6, opacity: 0.09 }];
+  return [{ pathData, stroke: 'watermark', strokeWidth: 0.7, opacity: 0.2 }];
 }
 
 export function buildStars(page: Size): Ornament[] {
   const pathData = repeatOnGrid(page, 84, (center, rowIndex) =>
     rowIndex % 2 ? buildStarPath(center, 7) : buildStarPath(center, 4.5, 4, 0.34),
   );
-  return [{ pathData, fill: 'metal', opacity: 0.14 }];
+  return [{ pathData, fill: 'watermark', opacity: 0.14 }];
 }

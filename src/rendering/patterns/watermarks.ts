@@ -27,7 +27,7 @@ export function buildSunburst(page: Size, safeArea: Box): Ornament[] {
       getPolarPoint(center, length, (index + 0.27) * step),
     ]),
   );
-  return [{ pathData, fill: 'metal', opacity: 0.08 }];
+  return [{ pathData, fill: 'watermark', opacity: 0.07 }];
 }
 
 export function buildRosette(_page: Size, safeArea: Box): Ornament[] {
@@ -46,10 +46,10 @@ export function buildRosette(_page: Size, safeArea: Box): Ornament[] {
       lobeCount: 8,
       curveCount: 5,
     });
-  return [{ pathData, stroke: 'line', strokeWidth: 0.6, opacity: 0.09 }];
+  return [{ pathData, stroke: 'watermark', strokeWidth: 0.7, opacity: 0.22 }];
 }
 
 export function buildWreath(_page: Size, safeArea: Box): Ornament[] {
   const pathData = buildWreathPath(getBoxCenter(safeArea), getInnerRadius(safeArea) * 0.86, 13, 140);
-  return [{ pathData, fill: 'metal', opacity: 0.1 }];
+  return [{ pathData, fill: 'watermark', opacity: 0.1 }];
 }

@@ -32,7 +32,7 @@ export function buildStopwatch(): Motif {
 
 export function buildBelt(): Motif {
   return {
-    surroundId: 'laurel',
+    surroundId: 'medallion',
     body:
       addMirrorImage(
         'M13 -21Q32 -22 49 -28L49 -12Q34 -7 22 -6L13 -12Z' + 'M12 -8Q30 6 41 29L26 36Q18 16 3 3Z',

@@ -22,7 +22,7 @@ export function buildDove(): Motif {
 export function buildCross(): Motif {
   return {
     surroundId: 'rays',
-    body: buildSymmetricPath('M0 -54L9 -46L6 -40L6 -20L24 -20L30 -23L38 -14L30 -5L24 -8L6 -8L6 40L9 46L0 54'),
+    body: buildSymmetricPath('M0 -51L11 -51Q6 -38 6 -20Q24 -20 36 -25L36 -3Q24 -8 6 -8Q6 32 12 51L0 51'),
     cutouts: buildStarPath({ x: 0, y: -14 }, 8, 4, 0.32),
   };
 }

@@ -35,7 +35,7 @@ export function buildMedal(): Motif {
   return {
     surroundId: 'none',
     accent: 'M-31 -48L-12 -48L-1.5 -29L-11 -12Z' + 'M12 -48L31 -48L10 -9L-10 -9Z',
-    body: buildScallopedCirclePath({ x: 0, y: 19 }, 29, 22) + 'M-12 -14L12 -14L12 -8L-12 -8Z',
+    body: buildScallopedCirclePath({ x: 0, y: 19 }, 29, 22) + 'M-12 -14L12 -14L12 -4L-12 -4Z',
     cutouts: buildStarPath({ x: 0, y: 19 }, 15),
     engraving: buildDisc(0, 19, 21.5) + 'M21.5 -48L4.5 -17M-21.5 -48L-7 -22',
   };

@@ -17,7 +17,7 @@ export function buildBook(): Motif {
 export function buildCap(): Motif {
   return {
     surroundId: 'laurel',
-    lines: 'M41 -11L41 14',
+    lines: 'M38 -12Q41 -11 41 -6L41 14',
     body:
       'M0 -34L50 -14L0 6L-50 -14Z' +
       buildSymmetricPath('M0 10L28 -1L28 20C20 28 10 31 0 31') +
