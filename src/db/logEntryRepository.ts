@@ -6,11 +6,14 @@ import { insertRow, updateRow } from './rows';
 
 export type LogEntryRow = Omit<LogEntry, 'voided'> & { voided: number; searchText: string };
 
+export function getLogSearchText(
+  entry: Pick<LogEntry, 'recipientName' | 'serial' | 'docTitle' | 'batchTitle'>,
+): string {
+  return toSearchText([entry.recipientName, entry.serial, entry.docTitle, entry.batchTitle].join('\n'));
+}
+
 function toRow(entry: LogEntry): LogEntryRow {
-  const searchText = toSearchText(
-    [entry.recipientName, entry.serial, entry.docTitle, entry.batchTitle].join('\n'),
-  );
-  return { ...entry, voided: Number(entry.voided), searchText };
+  return { ...entry, voided: Number(entry.voided), searchText: getLogSearchText(entry) };
 }
 
 export function toLogEntry({ searchText, ...row }: LogEntryRow): LogEntry {
