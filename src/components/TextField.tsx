@@ -23,6 +23,8 @@ interface FieldFrameProps {
 
 export interface TextFieldProps extends FieldFrameProps, Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
+  /** A button of one touch target, inside the end of the field. */
+  trailing?: ReactNode;
 }
 
 /** Puts a label above any control, and its hint or error below. */
@@ -66,6 +68,7 @@ export function TextField({
   error,
   style,
   ref,
+  trailing,
   onFocus,
   onBlur,
   ...inputProps
@@ -79,31 +82,35 @@ export function TextField({
   useImperativeHandle(ref, () => inputRef.current!);
   return (
     <FieldFrame label={label} hint={hint} error={error} style={style}>
-      <TextInput
-        ref={inputRef}
-        aria-label={label}
-        placeholderTextColor={colors.placeholderText}
-        keyboardAppearance={colors.isDark ? 'dark' : 'light'}
-        {...inputProps}
-        onFocus={(event) => {
-          setIsFocused(true);
-          reportFocus?.(inputRef.current);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setIsFocused(false);
-          reportFocus?.(null);
-          onBlur?.(event);
-        }}
-        style={[
-          styles.box,
-          styles.input,
-          { textAlign: direction === 'rtl' ? 'right' : 'left' },
-          inputProps.multiline && styles.multiline,
-          isFocused && styles.focused,
-          Boolean(error) && styles.invalid,
-        ]}
-      />
+      <View>
+        <TextInput
+          ref={inputRef}
+          aria-label={label}
+          placeholderTextColor={colors.placeholderText}
+          keyboardAppearance={colors.isDark ? 'dark' : 'light'}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            reportFocus?.(inputRef.current);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            reportFocus?.(null);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.box,
+            styles.input,
+            { textAlign: direction === 'rtl' ? 'right' : 'left' },
+            inputProps.multiline && styles.multiline,
+            Boolean(trailing) && styles.inputBesideTrailing,
+            isFocused && styles.focused,
+            Boolean(error) && styles.invalid,
+          ]}
+        />
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
+      </View>
     </FieldFrame>
   );
 }
@@ -120,6 +127,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   input: { paddingVertical: SPACING.md, fontSize: TYPOGRAPHY.body.fontSize, color: colors.text },
   multiline: { minHeight: 2 * SIZES.control, textAlignVertical: 'top' },
+  inputBesideTrailing: { paddingEnd: SIZES.control },
+  trailing: { position: 'absolute', top: SPACING.xs, end: SPACING.xs },
   focused: {
     borderColor: colors.accentText,
     outlineStyle: 'solid',
