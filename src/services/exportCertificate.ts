@@ -5,6 +5,7 @@ import { buildCertificateFileName } from '../domain/fileNames';
 import { getPageSize } from '../domain/geometry';
 import { throwIfCancelled, type TaskControl } from '../domain/progress';
 import type { OutputFile } from '../platform/shareSheet';
+import { layoutCertificate } from '../rendering/layoutCertificate';
 import { createOutputFile } from './outputFiles';
 import { renderCertificate } from './renderCertificate';
 import type { ServiceContext } from './serviceContext';
@@ -18,9 +19,10 @@ export async function exportCertificate(
 ): Promise<OutputFile> {
   const certificate = getCertificate(context.database, certificateId);
   const design = getDesign(context.database, certificate.designId);
+  const scene = layoutCertificate(design, certificate);
   const fileName = buildCertificateFileName(certificate, options.format);
   return createOutputFile(context, { fileName, mimeType: MIME_TYPES[options.format] }, async (outputUri) => {
-    await renderCertificate(context, { design, values: certificate }, { ...options, outputUri });
+    await renderCertificate(context, { design, scene }, { ...options, outputUri });
     throwIfCancelled(control);
   });
 }

@@ -1,7 +1,6 @@
-import type { CertificateDesign, FieldValues } from '../domain/design';
+import type { CertificateDesign } from '../domain/design';
 import { DOTS_PER_INCH, getPixelSize, type FileOptions } from '../domain/exportFormats';
 import { setImageDensity } from '../domain/imageDensity';
-import { layoutCertificate } from '../rendering/layoutCertificate';
 import type { Scene } from '../rendering/scene';
 import { writeSinglePagePdf } from './pdf/assemblePdf';
 import { createHtmlBuilder } from './pdf/htmlBuilder';
@@ -18,15 +17,14 @@ async function printScene(context: ServiceContext, scene: Scene, outputUri: stri
   await writeSinglePagePdf(fileStore, page, outputUri);
 }
 
-/** Writes one certificate to `outputUri`, as an image or as a vector PDF of exactly one page. */
+/** Writes the `scene` of `design` to `outputUri`, as an image or as a vector PDF of exactly one page. */
 export async function renderCertificate(
   context: ServiceContext,
-  { design, values }: { design: CertificateDesign; values: FieldValues },
+  { design, scene }: { design: CertificateDesign; scene: Scene },
   { format, quality, outputUri }: FileOptions & { outputUri: string },
 ): Promise<void> {
-  const { captureQueue, fileStore } = context;
-  const scene = layoutCertificate(design, values);
   if (format === 'pdf') return printScene(context, scene, outputUri);
+  const { captureQueue, fileStore } = context;
   await captureQueue.captureScene({ scene, format, outputUri, ...getPixelSize(design, quality) });
   const image = await fileStore.readBytes(outputUri);
   fileStore.writeBytes(outputUri, setImageDensity(image, format, DOTS_PER_INCH[quality]));
