@@ -6,8 +6,10 @@ const UNTRANSPILED_PACKAGES = [
   '@expo',
   '@noble',
   '@exodus',
+  'linebreak',
   'make-plural',
   'nanoid',
+  'unicode-trie',
 ];
 
 const sharedConfig = {

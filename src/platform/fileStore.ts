@@ -1,3 +1,8 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { BYTES_PER_MEGABYTE } from '../domain/limits';
+import { joinUri } from './fileUris';
+import { createDiskFullError, toStorageError } from './storageErrors';
+
 export interface ChunkReader {
   /** Returns fewer than `length` bytes only at the end of the file. */
   readBytes(length: number): Uint8Array;
@@ -35,3 +40,67 @@ export interface FileStore {
   /** Deletes recursively, and does nothing if the directory does not exist. */
   deleteDirectory(uri: string): void;
 }
+
+const LOW_FREE_SPACE = 16 * BYTES_PER_MEGABYTE;
+
+// iOS localizes its error messages, so the free space identifies a full disk too.
+function throwWriteError(error: unknown): never {
+  throw Paths.availableDiskSpace < LOW_FREE_SPACE ? createDiskFullError(error) : toStorageError(error);
+}
+
+function runWrite<Result>(write: () => Result): Result {
+  try {
+    return write();
+  } catch (error) {
+    throwWriteError(error);
+  }
+}
+
+function deleteIfPresent(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+/** Returns the file at `uri`, with its parent directories created and any previous content deleted. */
+export function prepareTargetFile(uri: string): File {
+  const file = new File(uri);
+  runWrite(() => file.parentDirectory.create({ intermediates: true, idempotent: true }));
+  deleteIfPresent(file);
+  return file;
+}
+
+function createEmptyFile(uri: string): File {
+  const file = prepareTargetFile(uri);
+  file.create();
+  return file;
+}
+
+export const deviceFileStore: FileStore = {
+  getDocumentUri: (relativePath) => joinUri(Paths.document.uri, relativePath),
+  getCacheUri: (relativePath) => joinUri(Paths.cache.uri, relativePath),
+  getImageSource: (uri) => ({ uri }),
+  hasFile: (uri) => new File(uri).exists,
+  getFileSize: (uri) => new File(uri).size,
+  getFreeSpace: () => Paths.availableDiskSpace,
+  listNames(directoryUri) {
+    const directory = new Directory(directoryUri);
+    return directory.exists ? directory.list().map((entry) => entry.name) : [];
+  },
+  readBytes: async (uri) => new File(uri).bytes(),
+  readBase64: async (uri) => new File(uri).base64(),
+  writeBytes: (uri, bytes) => runWrite(() => createEmptyFile(uri).write(bytes)),
+  writeBase64: (uri, base64) => runWrite(() => createEmptyFile(uri).write(base64, { encoding: 'base64' })),
+  openReader: (uri) => new File(uri).open(FileMode.ReadOnly),
+  openWriter(uri) {
+    const handle = runWrite(() => createEmptyFile(uri).open(FileMode.WriteOnly));
+    return {
+      writeBytes: (bytes) => runWrite(() => handle.writeBytes(bytes)),
+      close: () => runWrite(() => handle.close()),
+    };
+  },
+  copyFile: async (sourceUri, targetUri) =>
+    new File(sourceUri).copy(prepareTargetFile(targetUri)).catch(throwWriteError),
+  moveFile: async (sourceUri, targetUri) =>
+    new File(sourceUri).move(prepareTargetFile(targetUri)).catch(throwWriteError),
+  deleteFile: (uri) => deleteIfPresent(new File(uri)),
+  deleteDirectory: (uri) => deleteIfPresent(new Directory(uri)),
+};

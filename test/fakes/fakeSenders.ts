@@ -1,4 +1,5 @@
 import type { FileStore } from '../../src/platform/fileStore';
+import { getFileName } from '../../src/platform/fileUris';
 import type { ComposeResult, MessageComposer, TextMessage } from '../../src/platform/messageComposer';
 import type { OutputFile, ShareSheet } from '../../src/platform/shareSheet';
 
@@ -19,6 +20,9 @@ export interface FakeMessageComposer extends MessageComposer {
 }
 
 async function recordFile(fileStore: FileStore, file: OutputFile): Promise<RecordedFile> {
+  if (getFileName(file.uri) !== file.fileName) {
+    throw new Error(`uri must end in the fileName ${file.fileName}, received ${file.uri}`);
+  }
   return { ...file, bytes: await fileStore.readBytes(file.uri) };
 }
 
