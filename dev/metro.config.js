@@ -1,0 +1,12 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const tsx = require('tsx/cjs/api');
+
+const { addPrintEndpoint } = tsx.require('./server/printEndpoint.ts', __filename);
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.resolve(__dirname, '..')];
+config.resolver.assetExts.push('wasm');
+config.server.enhanceMiddleware = addPrintEndpoint;
+
+module.exports = config;
