@@ -4,6 +4,10 @@ export const MAX_ROSTER_MEGABYTES = 50;
 export const MAX_TEMPLATE_FILE_MEGABYTES = 25;
 export const MAX_IMAGE_MEGAPIXELS = 64;
 
+// In pixels. At 300 dpi, a form fills an A4 page and an asset spans 10 cm.
+export const MAX_FORM_EDGE_LENGTH = 3508;
+export const MAX_ASSET_EDGE_LENGTH = 1200;
+
 /** In code points. */
 export const MAX_NAME_LENGTH = 80;
 

@@ -29,6 +29,13 @@ CREATE TABLE designs (
   id TEXT PRIMARY KEY,
   design TEXT NOT NULL
 );
+CREATE INDEX designsByImagePaths ON designs (json_extract(
+  design,
+  '$.background.image.path',
+  '$.slots.seal.asset.artwork.image.path',
+  '$.slots.logo.asset.artwork.image.path',
+  '$.slots.signature.asset.artwork.image.path'
+));
 
 CREATE TABLE drafts (
   id TEXT PRIMARY KEY,
