@@ -27,8 +27,8 @@ export type StackParams = {
   ImportTemplate: { uri: string; size?: number | null };
   AddForm: undefined;
   AssetLibrary: undefined;
-  SealMaker: undefined;
-  SignaturePad: undefined;
+  SealMaker: { isUpload?: boolean; replacedAssetId?: string } | undefined;
+  SignaturePad: { replacedAssetId?: string } | undefined;
   /** With `recipientIndex`, the row of that recipient opens for editing. */
   BatchImport: { batchId: string; recipientIndex?: number };
   BatchProof: { batchId: string; recipientIndex?: number };

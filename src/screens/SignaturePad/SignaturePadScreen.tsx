@@ -1,0 +1,115 @@
+import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { ActionTiles } from '../../components/ActionTiles';
+import { AssetUploadSheet } from '../../components/assets/AssetUploadSheet';
+import { Button } from '../../components/Button';
+import { ColorSwatches } from '../../components/ColorSwatches';
+import { ScrollLayout } from '../../components/layouts/ScrollLayout';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { containInBox } from '../../domain/geometry';
+import { useAction } from '../../hooks/useAction';
+import { useContentWidth } from '../../hooks/useContentWidth';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useServiceContext } from '../../hooks/useServiceContext';
+import { useTranslation } from '../../hooks/useTranslation';
+import type { ScreenProps } from '../../navigation/routes';
+import { createInkArtwork, INK_CANVAS_SIZE, type Stroke } from '../../rendering/artwork/ink';
+import { saveAsset } from '../../services/assetLibrary';
+import { InkCanvas } from './InkCanvas';
+
+const INK_COLORS = [
+  { name: 'navy', color: '#1B2A56' },
+  { name: 'blue', color: '#1D4ED8' },
+  { name: 'black', color: '#1A1A1A' },
+] as const;
+const MAX_CANVAS_HEIGHT_FRACTION = 0.5;
+
+export function SignaturePadScreen({ route, navigation }: ScreenProps<'SignaturePad'>): ReactElement {
+  const replacedAssetId = route.params?.replacedAssetId;
+  const { t } = useTranslation();
+  const { database, clock, haptics } = useServiceContext();
+  const [strokes, setStrokes] = useState<Stroke[]>([]);
+  const [color, setColor] = useState<string>(INK_COLORS[0].color);
+  const [isUploadOpen, setIsUploadOpen] = useState(false);
+  const isEmpty = strokes.length === 0;
+  const allowLeaving = useLeaveGuard(!isEmpty, t('signaturePad.discardMessage'));
+  const maxCanvasSize = {
+    width: useContentWidth(),
+    height: useWindowDimensions().height * MAX_CANVAS_HEIGHT_FRACTION,
+  };
+  const canvasWidth = containInBox(INK_CANVAS_SIZE, { x: 0, y: 0, ...maxCanvasSize }).width;
+
+  // On iOS, a stroke to the right would start the back gesture.
+  useLayoutEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
+
+  function leaveAfterSave(): void {
+    haptics.signalSuccess();
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  const save = useAction(() => {
+    // The screen still takes taps while it slides away after a save.
+    if (!navigation.isFocused()) return;
+    saveAsset(
+      database,
+      { kind: 'signature', artwork: createInkArtwork(strokes, color), replacedAssetId },
+      clock.getTime(),
+    );
+    leaveAfterSave();
+  });
+
+  const colorOptions = INK_COLORS.map((ink) => ({ color: ink.color, label: t(`inkColours.${ink.name}`) }));
+  return (
+    <ScrollLayout
+      title={t(replacedAssetId ? 'signaturePad.replaceTitle' : 'signaturePad.title')}
+      pinned={
+        <InkCanvas
+          width={canvasWidth}
+          strokes={strokes}
+          color={color}
+          onAddStroke={(stroke) => setStrokes((current) => [...current, stroke])}
+        />
+      }
+      footer={<Button label={t('signaturePad.save')} isDisabled={isEmpty} onPress={save.run} />}
+    >
+      <ActionTiles
+        actions={[
+          {
+            icon: 'arrow-undo-outline',
+            label: t('common.undo'),
+            isDisabled: isEmpty,
+            onPress: () => setStrokes(strokes.slice(0, -1)),
+          },
+          {
+            icon: 'trash-outline',
+            label: t('signaturePad.clear'),
+            isDisabled: isEmpty,
+            onPress: () => setStrokes([]),
+          },
+        ]}
+      />
+      <RowGroup>
+        <ListRow
+          icon="color-palette-outline"
+          title={t('common.colour')}
+          trailing={<ColorSwatches options={colorOptions} value={color} onChange={setColor} />}
+        />
+        <ListRow
+          icon="image-outline"
+          title={t('assets.upload')}
+          subtitle={t('signaturePad.uploadHint')}
+          onPress={() => setIsUploadOpen(true)}
+        />
+      </RowGroup>
+      <AssetUploadSheet
+        isOpen={isUploadOpen}
+        kind="signature"
+        replacedAssetId={replacedAssetId}
+        onClose={() => setIsUploadOpen(false)}
+        onSaved={leaveAfterSave}
+      />
+    </ScrollLayout>
+  );
+}
