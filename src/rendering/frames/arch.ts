@@ -35,18 +35,18 @@ interface ArchProportions {
 
 const PORTRAIT_ARCH: ArchProportions = {
   pierWidth: 32,
-  springY: 232,
-  shoulderY: 106,
-  apexHandle: { x: 104, y: 58 },
+  springY: 256,
+  shoulderY: 116,
+  apexHandle: { x: 120, y: 40 },
   roseWindow: { center: { x: 58, y: 58 }, radius: 32 },
   safeInsetX: 97,
   safeTop: 146,
 };
 const LANDSCAPE_ARCH: ArchProportions = {
   pierWidth: 74,
-  springY: 166,
-  shoulderY: 56,
-  apexHandle: { x: 150, y: 44 },
+  springY: 172,
+  shoulderY: 66,
+  apexHandle: { x: 160, y: 28 },
   roseWindow: { center: { x: 53, y: 53 }, radius: 27 },
   safeInsetX: 116,
   safeTop: 124,
