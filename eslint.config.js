@@ -96,6 +96,11 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    // `npm ci` at the root does not install the dependencies of bench/.
+    files: ['bench/**'],
+    rules: { 'import/no-unresolved': ['error', { ignore: ['^@pdfme/', '^better-sqlite3$', '^esbuild$'] }] },
+  },
   restrictImports(['src/**', 'App.tsx', 'index.ts'], []),
   restrictImports(['src/services/**'], [UI_IMPORTS]),
   restrictImports(['src/{db,platform}/**'], [UI_IMPORTS, SERVICE_IMPORTS]),
