@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { containInBox, type Size } from '../domain/geometry';
@@ -17,8 +17,6 @@ interface ZoomableViewProps {
 }
 
 const BUTTON_ZOOM_STEP = 1;
-/** On Android each `Svg` allocates a bitmap of its layout size. */
-const MAX_LAYOUT_EDGE_PIXELS = 3000;
 
 /** Fills its parent, and zooms its content by pinch, double tap or buttons. */
 export function ZoomableView({ contentSize, renderContent }: ZoomableViewProps): ReactElement {
@@ -30,10 +28,9 @@ export function ZoomableView({ contentSize, renderContent }: ZoomableViewProps):
     width: viewport.width - 2 * SPACING.sm,
     height: viewport.height - 2 * SPACING.sm,
   });
-  const { gesture, animatedStyle, settledZoom, changeZoom } = useZoomGesture({ width, height }, viewport);
-  const layoutScale = Math.min(
-    settledZoom,
-    MAX_LAYOUT_EDGE_PIXELS / PixelRatio.get() / Math.max(width, height),
+  const { gesture, animatedStyle, settledZoom, layoutScale, changeZoom } = useZoomGesture(
+    { width, height },
+    viewport,
   );
 
   return (

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { ViewStyle } from 'react-native';
+import { PixelRatio, type ViewStyle } from 'react-native';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import {
   clamp,
@@ -9,21 +9,30 @@ import {
   type AnimatedStyle,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import type { Offset } from '../domain/boxEditing';
 import type { Size } from '../domain/geometry';
 
 export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 4;
 const DOUBLE_TAP_ZOOM = 2.5;
+/** On Android each `Svg` allocates a bitmap of its layout size. */
+const MAX_LAYOUT_EDGE_PIXELS = 3000;
 
 /** `x` and `y` are the offset of the centre of the content from the centre of the viewport. */
 type ZoomTransform = { zoom: number; x: number; y: number };
 
 interface ZoomGesture {
   gesture: ComposedGesture;
+  /** `gesture` without the double tap, for content that handles taps itself. */
+  panAndPinch: ComposedGesture;
   animatedStyle: AnimatedStyle<ViewStyle>;
   /** The value at the end of the last gesture or `changeZoom` call. */
   settledZoom: number;
+  /** Content stays sharp when it is laid out this much larger and scaled back down. */
+  layoutScale: number;
   changeZoom: (zoom: number) => void;
+  /** `point` is in fractions of the content. */
+  centerOnPoint: (point: Offset, zoom: number) => void;
 }
 
 /** Keeps the content point under (`focalX`, `focalY`) in place. Both are measured from the viewport centre. */
@@ -53,10 +62,17 @@ export function useZoomGesture(content: Size, viewport: Size): ZoomGesture {
   const centerX = viewport.width / 2;
   const centerY = viewport.height / 2;
 
-  function changeZoom(zoom: number, focalX: number = 0, focalY: number = 0): void {
-    const target = clampOffset(zoomAroundPoint(transform.get(), zoom, focalX, focalY), content, viewport);
-    transform.set(withTiming(target));
+  function animateTransform(target: ZoomTransform): void {
+    transform.set(withTiming(clampOffset(target, content, viewport)));
     setSettledZoom(target.zoom);
+  }
+
+  function changeZoom(zoom: number, focalX: number = 0, focalY: number = 0): void {
+    animateTransform(zoomAroundPoint(transform.get(), zoom, focalX, focalY));
+  }
+
+  function centerOnPoint({ x, y }: Offset, zoom: number): void {
+    animateTransform({ zoom, x: (0.5 - x) * content.width * zoom, y: (0.5 - y) * content.height * zoom });
   }
 
   const pinch = Gesture.Pinch()
@@ -84,6 +100,15 @@ export function useZoomGesture(content: Size, viewport: Size): ZoomGesture {
     return { transform: [{ translateX: x }, { translateY: y }, { scale: zoom }] };
   });
 
-  const gesture = Gesture.Race(doubleTap, Gesture.Simultaneous(pinch, pan));
-  return { gesture, animatedStyle, settledZoom, changeZoom };
+  const panAndPinch = Gesture.Simultaneous(pinch, pan);
+  const maxLayoutScale = MAX_LAYOUT_EDGE_PIXELS / PixelRatio.get() / Math.max(content.width, content.height);
+  return {
+    gesture: Gesture.Race(doubleTap, panAndPinch),
+    panAndPinch,
+    animatedStyle,
+    settledZoom,
+    layoutScale: Math.min(settledZoom, maxLayoutScale),
+    changeZoom,
+    centerOnPoint,
+  };
 }
