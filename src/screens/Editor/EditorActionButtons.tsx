@@ -1,0 +1,91 @@
+import { useState, type ReactElement } from 'react';
+import { IconButton } from '../../components/IconButton';
+import { MenuButton, type MenuItem } from '../../components/sheets/MenuSheet';
+import { PromptSheet } from '../../components/sheets/PromptSheet';
+import { useConfirmation } from '../../components/sheets/useConfirmation';
+import { showToast } from '../../components/ToastHost';
+import { MAX_TEMPLATE_NAME_LENGTH } from '../../domain/limits';
+import { getActualValues } from '../../editing/preview';
+import { useServiceContext } from '../../hooks/useServiceContext';
+import { useTranslation } from '../../hooks/useTranslation';
+import { useStackNavigation } from '../../navigation/routes';
+import { createCustomTemplate } from '../../services/customTemplates';
+import { useEditor, useEditorActions, useEditorState } from './editorContext';
+
+/** Undo, redo and the menu of the title bar. */
+export function EditorActionButtons({ onDiscard }: { onDiscard: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { database, clock } = useServiceContext();
+  const requestConfirmation = useConfirmation();
+  const { session } = useEditor();
+  const { past, present, future } = useEditorState((state) => state.history);
+  const hasChanges = useEditorState((state) => state.hasChanges);
+  const { undo, redo } = useEditorActions();
+  const [isNamePromptOpen, setIsNamePromptOpen] = useState(false);
+  const { design } = present;
+
+  function saveAsTemplate(name: string): void {
+    createCustomTemplate(database, { name, design }, clock.getTime());
+    showToast('success', t('editor.templateSaved'));
+  }
+
+  function shareTemplate(): void {
+    navigation.navigate('ShareTemplate', {
+      name: session.title,
+      design,
+      values: getActualValues(present, session),
+    });
+  }
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('common.discardTitle'),
+      message: t('editor.leave.discardMessage'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
+      isDestructive: true,
+    });
+    if (isConfirmed) onDiscard();
+  }
+
+  const items: MenuItem[] = [
+    { icon: 'bookmark-outline', title: t('editor.saveAsTemplate'), onPress: () => setIsNamePromptOpen(true) },
+    { icon: 'share-outline', title: t('common.shareTemplate'), onPress: shareTemplate },
+  ];
+  if (hasChanges || session.isRestored) {
+    items.push({
+      icon: 'trash-outline',
+      title: t('editor.leave.discard'),
+      isDestructive: true,
+      onPress: confirmDiscard,
+    });
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="arrow-undo-outline"
+        label={t('common.undo')}
+        isDisabled={past.length === 0}
+        onPress={undo}
+      />
+      <IconButton
+        icon="arrow-redo-outline"
+        label={t('editor.redo')}
+        isDisabled={future.length === 0}
+        onPress={redo}
+      />
+      <MenuButton title={session.title} items={items} />
+      <PromptSheet
+        isOpen={isNamePromptOpen}
+        title={t('editor.saveAsTemplate')}
+        label={t('common.templateName')}
+        initialValue={session.title.slice(0, MAX_TEMPLATE_NAME_LENGTH)}
+        maxLength={MAX_TEMPLATE_NAME_LENGTH}
+        onSubmit={saveAsTemplate}
+        onClose={() => setIsNamePromptOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FormScrollView } from '../../components/FormScrollView';
+import { Notice } from '../../components/Notice';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { isTextField } from '../../editing/elements';
+import { useTranslation } from '../../hooks/useTranslation';
+import { EDITOR_TABS, getFieldTab, type EditorTab } from '../../stores/editorStore';
+import { SIZES, SPACING } from '../../theme';
+import { useDesign, useEditorActions, useEditorState, usePreview } from './editorContext';
+import { describeProblem } from './labels';
+import { AdjustHeader } from './panels/AdjustHeader';
+import { AdjustPanel } from './panels/AdjustPanel';
+import { DetailsPanel } from './panels/DetailsPanel';
+import { FormPanel } from './panels/FormPanel';
+import { FramePanel } from './panels/FramePanel';
+import { SealsPanel } from './panels/SealsPanel';
+import { WordingPanel } from './panels/WordingPanel';
+
+function TabControl({ tab }: { tab: EditorTab }): ReactElement {
+  const { t } = useTranslation();
+  const { openTab } = useEditorActions();
+  const isForm = useDesign().background.kind === 'image';
+  const options = EDITOR_TABS.map((value) => ({
+    value,
+    label: t(`editor.tabs.${value === 'frame' && isForm ? 'form' : value}`),
+  }));
+  return <SegmentedControl role="tab" options={options} value={tab} onChange={openTab} />;
+}
+
+function TabPanel({ tab }: { tab: EditorTab }): ReactElement {
+  const { background } = useDesign();
+  switch (tab) {
+    case 'details':
+      return <DetailsPanel />;
+    case 'wording':
+      return <WordingPanel />;
+    case 'frame':
+      return background.kind === 'image' ? (
+        <FormPanel background={background} />
+      ) : (
+        <FramePanel patternId={background.patternId} />
+      );
+    case 'seals':
+      return <SealsPanel />;
+  }
+}
+
+/** Names an overflowing field, unless its own input is on `visibleTab` and says so already. */
+function OverflowNotice({ visibleTab }: { visibleTab: EditorTab | null }): ReactElement | null {
+  const { t } = useTranslation();
+  const { revealElement } = useEditorActions();
+  const problem = usePreview().problems.find(
+    ({ kind, fieldId }) =>
+      kind === 'overflow' && !(isTextField(fieldId) && getFieldTab(fieldId) === visibleTab),
+  );
+  if (!problem) return null;
+  return (
+    <Notice
+      tone="warning"
+      message={describeProblem(t, problem)}
+      action={{ label: t('editor.problems.fix'), onPress: () => revealElement(problem.fieldId) }}
+    />
+  );
+}
+
+/** With `isCompact`, the tabs scroll away with the form to leave room for the focused field. */
+export function EditorPanels({ isCompact }: { isCompact: boolean }): ReactElement {
+  const tab = useEditorState((state) => state.tab);
+  const adjustedId = useEditorState(({ isAdjusting, selectedId }) => (isAdjusting ? selectedId : null));
+  const header = adjustedId ? <AdjustHeader elementId={adjustedId} /> : <TabControl tab={tab} />;
+  return (
+    <View style={styles.panels}>
+      {!isCompact && <View style={styles.header}>{header}</View>}
+      <FormScrollView key={adjustedId ? 'adjust' : tab} contentContainerStyle={styles.content}>
+        {isCompact && header}
+        <OverflowNotice visibleTab={adjustedId ? null : tab} />
+        {adjustedId ? <AdjustPanel elementId={adjustedId} /> : <TabPanel tab={tab} />}
+      </FormScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The margin lets the shadows of cards reach into the gutters.
+  panels: { flex: 1, marginHorizontal: -SIZES.gutter },
+  header: { paddingHorizontal: SIZES.gutter, paddingBottom: SPACING.sm },
+  content: {
+    gap: SPACING.md,
+    paddingHorizontal: SIZES.gutter,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.lg,
+  },
+});

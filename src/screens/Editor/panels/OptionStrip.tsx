@@ -1,0 +1,83 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { PressableSurface } from '../../../components/PressableSurface';
+import { useTranslation } from '../../../hooks/useTranslation';
+import { createThemedStyles, RADII, SIZES, SPACING } from '../../../theme';
+
+interface OptionStripProps<Option> {
+  label: string;
+  options: readonly Option[];
+  value: Option;
+  onChange: (option: Option) => void;
+  /** The width of what `renderOption` returns. */
+  optionWidth: number;
+  optionRadius?: number;
+  renderOption: (option: Option) => ReactNode;
+  /** An option for which this returns nothing is named by `label` and its number. */
+  getOptionLabel?: (option: Option) => string | undefined;
+}
+
+/** The selection ring and the gap inside it. */
+const RING_INSET = SPACING.xs;
+
+/** A virtualized row of pictures to choose from, inside a Card. It opens at the chosen one. */
+export function OptionStrip<Option>({
+  label,
+  options,
+  value,
+  onChange,
+  optionWidth,
+  optionRadius = RADII.page,
+  renderOption,
+  getOptionLabel,
+}: OptionStripProps<Option>): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const itemWidth = optionWidth + 2 * RING_INSET;
+  const visibleCount = Math.ceil(SIZES.contentWidth / 2 / itemWidth);
+  const [initialIndex] = useState(() => Math.max(0, options.indexOf(value) - 1));
+  return (
+    <View role="radiogroup" style={styles.strip}>
+      <AppText variant="label" tone="secondary">
+        {label}
+      </AppText>
+      <FlatList
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        data={options}
+        keyExtractor={String}
+        getItemLayout={(_, index) => ({ index, length: itemWidth, offset: index * itemWidth })}
+        initialScrollIndex={initialIndex}
+        initialNumToRender={visibleCount}
+        maxToRenderPerBatch={visibleCount}
+        windowSize={3}
+        style={styles.list}
+        contentContainerStyle={styles.listContent}
+        renderItem={({ item, index }) => (
+          <PressableSurface
+            role="radio"
+            aria-checked={item === value}
+            aria-label={getOptionLabel?.(item) ?? t('editor.option', { label, number: index + 1 })}
+            onPress={() => onChange(item)}
+            style={[
+              styles.ring,
+              { width: itemWidth, borderRadius: optionRadius + RING_INSET },
+              item === value && styles.selectedRing,
+            ]}
+          >
+            {renderOption(item)}
+          </PressableSurface>
+        )}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  strip: { gap: SPACING.xs },
+  list: { marginHorizontal: -SPACING.lg },
+  listContent: { paddingHorizontal: SPACING.lg - RING_INSET },
+  ring: { padding: RING_INSET / 2, borderWidth: RING_INSET / 2, borderColor: 'transparent' },
+  selectedRing: { borderColor: colors.accentText },
+}));

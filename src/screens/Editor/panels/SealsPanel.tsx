@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { AssetChooser } from '../../../components/assets/AssetChooser';
+import { Card } from '../../../components/Card';
+import { SectionTitle } from '../../../components/SectionTitle';
+import { TextButton } from '../../../components/TextButton';
+import type { AssetKind } from '../../../domain/assets';
+import type { Slot } from '../../../domain/design';
+import { setSlotAsset } from '../../../editing/elementEdits';
+import { useTranslation } from '../../../hooks/useTranslation';
+import { useDesign, useEditorActions } from '../editorContext';
+import { getElementLabel } from '../labels';
+
+const SLOT_ORDER: AssetKind[] = ['seal', 'signature', 'logo'];
+
+export function SealsPanel(): ReactElement[] {
+  const { t } = useTranslation();
+  const { slots } = useDesign();
+  const { editDesign, selectElement, startAdjusting } = useEditorActions();
+
+  function placeAsset(assetKind: AssetKind, asset: Slot['asset']): void {
+    editDesign((design) => setSlotAsset(design, assetKind, asset));
+    selectElement(asset ? assetKind : null);
+  }
+
+  return SLOT_ORDER.map((assetKind) => (
+    <Card key={assetKind}>
+      <SectionTitle
+        title={getElementLabel(t, assetKind)}
+        trailing={
+          slots[assetKind].asset && (
+            <TextButton label={t('nudge.position')} onPress={() => startAdjusting(assetKind)} />
+          )
+        }
+      />
+      <AssetChooser
+        kind={assetKind}
+        selectedAsset={slots[assetKind].asset}
+        onChange={(asset) => placeAsset(assetKind, asset)}
+      />
+    </Card>
+  ));
+}
