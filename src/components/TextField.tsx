@@ -25,6 +25,8 @@ export interface TextFieldProps extends FieldFrameProps, Omit<TextInputProps, 's
   ref?: Ref<TextInput>;
   /** A button of one touch target, inside the end of the field. */
   trailing?: ReactNode;
+  /** Stops a multiline input from growing with its text. */
+  inputHeight?: number;
 }
 
 /** Puts a label above any control, and its hint or error below. */
@@ -69,6 +71,7 @@ export function TextField({
   style,
   ref,
   trailing,
+  inputHeight,
   onFocus,
   onBlur,
   ...inputProps
@@ -104,6 +107,7 @@ export function TextField({
             styles.input,
             { textAlign: direction === 'rtl' ? 'right' : 'left' },
             inputProps.multiline && styles.multiline,
+            inputHeight !== undefined && { minHeight: SIZES.control, height: inputHeight },
             Boolean(trailing) && styles.inputBesideTrailing,
             isFocused && styles.focused,
             Boolean(error) && styles.invalid,
