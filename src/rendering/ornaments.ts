@@ -9,8 +9,9 @@ import type { Paint, PathShape, PathStyle } from './shapes';
 
 const BLACK = '#000000';
 const WHITE = '#FFFFFF';
-const METAL_SHEEN = '#FFF0C2';
+const METAL_SHEEN = '#FFE9A3';
 const LEAF_GREEN = '#5F8A6E';
+const DEEP_LEAF_GREEN = '#4C7A5E';
 
 interface RolePaints {
   paper: Paint;
@@ -52,7 +53,9 @@ function buildRolePaints(palette: Palette): RolePaints {
   const { paper, primary, secondary, metal, metalGradient, isDark } = palette;
   const primaryDark = mixColors(primary, BLACK, 0.3);
   const primaryShaded = mixColors(primary, BLACK, 0.14);
-  const leafDark = mixColors(LEAF_GREEN, isDark ? metal : primaryDark, 0.36);
+  const leafDark = isDark
+    ? mixColors(LEAF_GREEN, metal, 0.36)
+    : mixColors(DEEP_LEAF_GREEN, primaryDark, 0.14);
   const tintedPaper = isDark ? mixColors(paper, primary, 0.85) : mixColors(paper, metal, 0.17);
   const [glowCenter, glowEdge] = isDark ? [tintedPaper, paper] : [paper, tintedPaper];
   return {
@@ -73,7 +76,7 @@ function buildRolePaints(palette: Palette): RolePaints {
     secondary,
     secondaryLight: mixColors(secondary, WHITE, 0.55),
     metal,
-    metalLight: mixColors(metal, METAL_SHEEN, 0.36),
+    metalLight: mixColors(metal, METAL_SHEEN, 0.48),
     metalGradient,
     line: isDark ? metal : primary,
     watermark: isDark ? secondary : metal,

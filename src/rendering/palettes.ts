@@ -11,7 +11,6 @@ function createMetal(shadow: string, metal: string, highlight: string): Metal {
 const GOLD = createMetal('#9E7427', '#B88A35', '#DDBB67');
 const BRIGHT_GOLD = createMetal('#B58C3C', '#D4B264', '#F4E1A4');
 const ROSE_GOLD = createMetal('#AC705A', '#C48A72', '#E6B9A2');
-const COPPER = createMetal('#A5672F', '#C2854A', '#E5B57E');
 const SILVER = createMetal('#64788F', '#8296AD', '#B2C1D3');
 const YELLOW = createMetal('#F09E12', '#F7B31F', '#FFCE4A');
 
@@ -131,13 +130,13 @@ export const PALETTES: Record<PaletteId, Palette> = {
   },
   terracotta: {
     ...LIGHT_PAPER,
-    ...COPPER,
+    ...GOLD,
     paper: '#FFFAF2',
     titleText: '#963D1E',
     nameText: '#5E2C19',
     bodyText: '#4D3D35',
     accentText: '#8A4A1C',
-    primary: '#AE4D29',
+    primary: '#9E4222',
     secondary: '#E6AE6E',
   },
   plum: {
@@ -181,7 +180,7 @@ export const PALETTES: Record<PaletteId, Palette> = {
     nameText: '#17140F',
     bodyText: '#26221B',
     accentText: '#745414',
-    primary: '#80591A',
+    primary: '#2A231A',
     secondary: '#C9553E',
   },
   carnival: {
@@ -200,11 +199,11 @@ export const PALETTES: Record<PaletteId, Palette> = {
     ...YELLOW,
     paper: '#FFFCEB',
     titleText: '#A83A08',
-    nameText: '#0B6580',
+    nameText: '#B81D5B',
     bodyText: '#4A3F33',
     accentText: '#2A6B24',
-    primary: '#C94B0C',
-    secondary: '#4DBBDD',
+    primary: '#087CA3',
+    secondary: '#FF8A3D',
   },
   onyx: {
     ...DARK_PAPER,

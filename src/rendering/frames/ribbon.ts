@@ -38,7 +38,7 @@ function buildMedalOrnaments({ center, radius }: Medal): Ornament[] {
   return [
     { pathData: placeTail(MEDAL_TAIL), fill: 'metalGradient' },
     { pathData: placeTail(MEDAL_TAIL_STRIPES), stroke: 'primary', strokeWidth: 0.8 },
-    { pathData: shadow, fill: 'primaryDark', opacity: 0.4 },
+    { pathData: shadow, fill: 'primaryDark', opacity: 0.24 },
     { pathData: buildScallopedCirclePath(center, radius, 30), fill: 'metalGradient' },
     {
       pathData: buildCirclePath(center, radius * 0.85),
