@@ -6,6 +6,7 @@ const UNTRANSPILED_PACKAGES = [
   '@expo',
   '@noble',
   '@exodus',
+  'image-dimensions',
   'linebreak',
   'make-plural',
   'nanoid',

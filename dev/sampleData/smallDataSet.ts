@@ -1,8 +1,8 @@
 import { addHours } from 'date-fns/addHours';
 import { subHours } from 'date-fns/subHours';
 import type { CategoryId } from '../../src/catalog';
+import { insertAsset } from '../../src/db/assetRepository';
 import type { Database } from '../../src/db/database';
-import { insertRow } from '../../src/db/rows';
 import type { Asset } from '../../src/domain/assets';
 import { EMPTY_SLOTS } from '../../src/domain/design';
 import type { CertificateStatus } from '../../src/domain/records';
@@ -43,8 +43,8 @@ const SEAL: Asset = {
   artwork: {
     kind: 'seal',
     shape: 'round',
-    lines: ['Riverside', 'Academy'],
-    color: '#B91C1C',
+    lines: ['RIVERSIDE', '2027', 'ACADEMY'],
+    color: '#C1272D',
     border: 'double',
   },
   authorizedConfirmed: true,
@@ -125,7 +125,7 @@ function insertBatch(database: Database, batch: SampleBatch, issuedAt: Date): vo
 }
 
 export function insertSmallDataSet(database: Database, now: Date): void {
-  insertRow(database, 'assets', { ...SEAL, artwork: JSON.stringify(SEAL.artwork), authorizedConfirmed: 1 });
+  insertAsset(database, SEAL);
   for (const issue of SAMPLE_ISSUES) {
     const issuedAt = subHours(now, issue.ageInDays * 24 + 1);
     if ('title' in issue) insertBatch(database, issue, issuedAt);
