@@ -6,12 +6,12 @@ import { layoutArtwork } from './artwork/layoutArtwork';
 import { COMPOSITIONS } from './compositions';
 import { getFieldTexts } from './fieldTexts';
 import { getBackdrop } from './layout/backdrop';
-import type { FieldElement, LayoutContext, LayoutElement } from './layout/block';
+import type { LayoutContext, LayoutElement } from './layout/block';
 import { composePage } from './layout/composePage';
 import { moveField } from './layout/moveField';
+import { paintField } from './layout/paintField';
 import type { Palette } from './palette';
-import type { CertificateScene, FieldPlacement, SceneLayer } from './scene';
-import { placeText } from './text/placeText';
+import type { CertificateScene, SceneLayer } from './scene';
 
 /** The seal is last because it is stamped over the signature and the signer's name. */
 const SLOT_DRAWING_ORDER: AssetKind[] = ['logo', 'signature', 'seal'];
@@ -45,14 +45,6 @@ function buildOrnamentLayer(elements: LayoutElement[], palette: Palette): SceneL
   return { kind: 'shapes', shapes: ornaments.flatMap(({ box, buildShapes }) => buildShapes(box, palette)) };
 }
 
-function buildTextLayer({ fieldId, fitted, style, box }: FieldElement): SceneLayer {
-  return { kind: 'text', fieldId, lines: placeText(fitted, style, box) };
-}
-
-function getFieldPlacement({ box, style, fitted }: FieldElement): FieldPlacement {
-  return { box, fontId: style.fontId, fontSize: fitted.fontSize, color: style.color, align: style.align };
-}
-
 /** Returns the final geometry of one certificate. Equal arguments give an equal scene. */
 export function layoutCertificate(design: CertificateDesign, fieldValues: FieldValues): CertificateScene {
   const page = getPageSize(design.paper, design.orientation);
@@ -69,7 +61,8 @@ export function layoutCertificate(design: CertificateDesign, fieldValues: FieldV
   const elements = composePage(COMPOSITIONS[design.compositionId](context), safeArea, context);
   const fields = elements
     .filter((element) => element.kind === 'field')
-    .map((field) => moveField(field, design.fieldOverrides[field.fieldId], page));
+    .map((field) => moveField(field, design.fieldOverrides[field.fieldId], page))
+    .map((field) => paintField(field, elements, context));
   const slotBoxes = getSlotBoxes(elements, design, page);
   const assetLayers = SLOT_DRAWING_ORDER.flatMap((assetKind) => {
     const { asset } = design.slots[assetKind];
@@ -80,14 +73,15 @@ export function layoutCertificate(design: CertificateDesign, fieldValues: FieldV
     ...page,
     language: design.language,
     paperColor: palette.paper,
+    safeArea,
     backdropLayers,
     contentLayers: [
       ...(hasOrnaments ? [buildOrnamentLayer(elements, palette)] : []),
-      ...fields.map(buildTextLayer),
+      ...fields.map((field) => field.layer),
       ...assetLayers,
     ],
-    fields: Object.fromEntries(fields.map((field) => [field.fieldId, getFieldPlacement(field)])),
+    fields: Object.fromEntries(fields.map((field) => [field.fieldId, field.placement])),
     slotBoxes,
-    overflowFieldIds: fields.filter((field) => field.fitted.isOverflowing).map((field) => field.fieldId),
+    overflowFieldIds: fields.filter((field) => field.isOverflowing).map((field) => field.fieldId),
   };
 }

@@ -61,10 +61,14 @@ export interface FieldPlacement {
   fontId: FontId;
   fontSize: number;
   color: string;
+  /** The colour behind the centre of `box`: that of a panel, or of the paper. */
+  groundColor: string;
   align: TextAlignment;
 }
 
 export interface CertificateScene extends Scene {
+  /** The area in which text touches no part of the frame. */
+  safeArea: Box;
   /** Holds the fields that are drawn: those that have text and are not hidden. */
   fields: Partial<Record<FieldId, FieldPlacement>>;
   /** Holds empty slots too. */

@@ -10,15 +10,15 @@ import { createIssuerFooter } from './parts/footer';
 
 /** The title is reversed out of a ribbon with folded tails. */
 export function composeBannerTitle(context: LayoutContext): Block {
-  const title = createField('title', { colorRole: 'onPrimary', fontSize: 40, lineCount: 1.3 });
+  const title = createField('title', { fontSize: 44, lineCount: 1.3 });
   const titleBetweenTails = createRow([
     BANNER_TAIL_FRACTION,
     [1 - 2 * BANNER_TAIL_FRACTION, title],
     BANNER_TAIL_FRACTION,
   ]);
-  const padding = { horizontal: 24, top: 11, bottom: 11 };
+  const padding = { horizontal: 24, top: 10, bottom: 10 };
   return createStack([
-    createCrest(context, createEmblem(context, context.isPortrait ? 110 : 68)),
+    createCrest(context, createEmblem(context, context.isPortrait ? 108 : 78)),
     9,
     limitWidth(createPanel(buildBanner, padding, titleBetweenTails), 580),
     14,

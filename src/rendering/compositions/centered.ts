@@ -8,9 +8,9 @@ import { createIssuerFooter } from './parts/footer';
 /** The traditional certificate: a large title, with everything on one axis. */
 export function composeCentered(context: LayoutContext): Block {
   return createStack([
-    createCrest(context, createEmblem(context, context.isPortrait ? 88 : 62)),
+    createCrest(context, createEmblem(context, context.isPortrait ? 92 : 70)),
     7,
-    createField('title', { lineCount: context.isPortrait ? 1.7 : 1.3 }),
+    createField('title', { fontSize: 58, lineCount: context.isPortrait ? 1.7 : 1.3 }),
     2,
     createField('subtitle'),
     18,

@@ -10,7 +10,7 @@ import { createIssuerFooter } from './parts/footer';
 /** A large emblem between two rules leads the page, over a quieter title. */
 export function composeEmblemAbove(context: LayoutContext): Block {
   const { emblemId, isPortrait } = context;
-  const size = isPortrait ? 150 : 112;
+  const size = isPortrait ? 136 : 112;
   const emblem = emblemId
     ? createOrnament(drawFlankedEmblem(emblemId), { width: 400, height: size })
     : EMPTY_BLOCK;
@@ -18,7 +18,7 @@ export function composeEmblemAbove(context: LayoutContext): Block {
     [
       createCrest(context, emblem),
       7,
-      createField('title', { fontSize: 44, lineCount: isPortrait ? 1.7 : 1.3 }),
+      createField('title', { fontSize: 48, lineCount: isPortrait ? 1.7 : 1.3 }),
       2,
       createField('subtitle', { fontSize: 15 }),
       16,

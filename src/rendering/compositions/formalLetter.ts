@@ -34,31 +34,35 @@ export function composeFormalLetter(context: LayoutContext): Block {
     createField('dateLabel', { align: 'end' }),
     createField('date', { align: 'end', typeRole: 'label', isUppercase: false, fontSize: 12 }),
   ]);
+  const letterhead = createStack([
+    createLetterhead(context, reference),
+    8,
+    createOrnament(buildRule, { width: Infinity, height: 2 }),
+  ]);
+  const subject = createStack([
+    createField('title', {
+      align: 'start',
+      isUppercase: false,
+      fontSize: 50,
+      lineCount: isPortrait ? 2 : 1.3,
+    }),
+    3,
+    createField('subtitle', { align: 'start', fontSize: 14 }),
+    14,
+    createOrnament(buildBar, { width: 64, height: 3 }, 'start'),
+  ]);
   return createStack(
     [
-      createStack([
-        createLetterhead(context, reference),
-        8,
-        createOrnament(buildRule, { width: Infinity, height: 2 }),
-      ]),
+      letterhead,
       20,
-      createField('title', {
-        align: 'start',
-        isUppercase: false,
-        fontSize: 46,
-        lineCount: isPortrait ? 2.2 : 1.4,
-      }),
-      3,
-      createField('subtitle', { align: 'start', fontSize: 14 }),
-      9,
-      createOrnament(buildBar, { width: 64, height: 3 }, 'start'),
+      subject,
       16,
       createField('leadIn', { align: 'start' }),
-      createField('name', { align: 'start', fontSize: 36, lineCount: 1.8 }),
+      createField('name', { align: 'start', fontSize: 36, lineCount: 1.6 }),
       createField('group', { align: 'start' }),
-      9,
+      8,
       createField('body', { align: 'start', lineHeight: 1.5, lineCount: isPortrait ? 10 : 6 }),
-      20,
+      18,
       createClosing(context),
     ],
     4,

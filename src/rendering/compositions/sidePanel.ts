@@ -11,24 +11,20 @@ import { START_CITATION } from './parts/citation';
 import { createLogo } from './parts/crest';
 import { createSeal, createSignerColumn } from './parts/footer';
 
-function createPennant({ emblemId }: LayoutContext): Block {
-  const colorRole = 'onPrimary';
-  const content = createStack([
-    emblemId ? createOrnament(drawReversedEmblem(emblemId), { width: 104, height: 104 }) : EMPTY_BLOCK,
-    6,
-    createField('organization', { colorRole, fontSize: 20, lineCount: 5 }),
-    10,
-    createOrnament(buildDiamondRule, { width: 80, height: 10 }),
-    10,
-    createStack([
-      createField('dateLabel', { colorRole }),
-      2,
-      createField('date', { colorRole, fontSize: 16 }),
-      8,
-      createField('serial', { colorRole }),
-    ]),
-  ]);
-  return createPanel(buildPennant, { horizontal: 17, top: 20, bottom: 44 }, content);
+function createPennant({ emblemId, isPortrait }: LayoutContext): Block {
+  const content = createStack(
+    [
+      emblemId ? createOrnament(drawReversedEmblem(emblemId), { width: 120, height: 120 }) : EMPTY_BLOCK,
+      7,
+      createField('organization', { fontSize: 22, lineCount: 5 }),
+      9,
+      createOrnament(buildDiamondRule, { width: 90, height: 10 }),
+      9,
+      createStack([createField('dateLabel'), 2, createField('date'), 6, createField('serial')]),
+    ],
+    7,
+  );
+  return createPanel(buildPennant, { horizontal: isPortrait ? 12 : 17, top: 0, bottom: 44 }, content);
 }
 
 /** A pennant with the emblem, the organization and the date hangs beside the citation. */
@@ -37,17 +33,15 @@ export function composeSidePanel(context: LayoutContext): Block {
     [
       createLogo(context.design.slots.logo.asset ? 'start' : 'end'),
       8,
-      createStack([
-        createField('title', { align: 'start', fontSize: 52, lineCount: 2 }),
-        5,
-        createField('subtitle', { align: 'start' }),
-      ]),
-      20,
-      createStack(START_CITATION.map((item) => (typeof item === 'number' ? item * 1.6 : item))),
+      createField('title', { align: 'start', fontSize: 62, lineCount: 1.9 }),
+      3,
+      createField('subtitle', { align: 'start' }),
+      26,
+      ...START_CITATION,
       16,
-      createRow([[58, createSignerColumn(context, 'start')], 10, [32, createSeal('end')]]),
+      createRow([[52, createSignerColumn(context, 'start')], 16, [32, createSeal('end')]]),
     ],
-    20,
+    36,
   );
-  return createRow([[context.isPortrait ? 31 : 28, createPennant(context)], 6, [66, mainColumn]], 'stretch');
+  return createRow([[context.isPortrait ? 32 : 28, createPennant(context)], 6, [66, mainColumn]], 'stretch');
 }

@@ -5,7 +5,7 @@ import { createOrnament } from '../layout/graphics';
 import { createRow } from '../layout/row';
 import { createStack } from '../layout/stack';
 import { drawReversedEmblem } from './ornaments/emblem';
-import { buildHeaderBand } from './ornaments/panels';
+import { buildPlaque } from './ornaments/panels';
 import { CENTERED_CITATION } from './parts/citation';
 import { createCrest } from './parts/crest';
 import { createIssuerFooter } from './parts/footer';
@@ -13,25 +13,25 @@ import { createIssuerFooter } from './parts/footer';
 function createHeader({ emblemId, isPortrait }: LayoutContext): Block {
   const align = emblemId ? 'start' : 'center';
   const titles = createStack([
-    createField('title', { align, colorRole: 'onPrimary', fontSize: 46, lineCount: isPortrait ? 2 : 1.5 }),
-    4,
-    createField('subtitle', { align, colorRole: 'onPrimary', fontSize: 15 }),
+    createField('title', { align, fontSize: 52, lineCount: isPortrait ? 1.6 : 1.3 }),
+    3,
+    createField('subtitle', { align, fontSize: 15 }),
   ]);
+  const titlePlaque = createPanel(buildPlaque, { horizontal: 28, top: 22, bottom: 26 }, titles);
   if (!emblemId) {
-    return titles;
+    return titlePlaque;
   }
-  const emblem = createOrnament(drawReversedEmblem(emblemId), { width: 88, height: 88 }, 'end');
-  return createRow([[76, titles], 3, [isPortrait ? 25 : 17, emblem]]);
+  const emblem = createStack([createOrnament(drawReversedEmblem(emblemId), { width: 100, height: 100 })]);
+  const emblemPlaque = createPanel(buildPlaque, { horizontal: 14, top: 16, bottom: 16 }, emblem);
+  return createRow([[78, titlePlaque], 1, [isPortrait ? 32 : 21, emblemPlaque]], 'stretch');
 }
 
-/** A solid band holds the title at its start and the emblem at its end. */
+/** Two solid plaques head the page: the title on one, the emblem on the other. */
 export function composeSplitHeader(context: LayoutContext): Block {
-  const verticalPadding = context.isPortrait ? 32 : 18;
-  const padding = { horizontal: 30, top: verticalPadding, bottom: verticalPadding + 4 };
   return createStack(
     [
-      createPanel(buildHeaderBand, padding, createHeader(context)),
-      10,
+      createHeader(context),
+      12,
       createCrest(context),
       18,
       ...CENTERED_CITATION,

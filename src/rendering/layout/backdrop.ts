@@ -24,10 +24,13 @@ export interface Backdrop {
 
 const MAX_CACHE_ENTRY_COUNT = 200;
 const FORM_SAFE_AREA: RelativeBox = { x: 0.14, y: 0.14, width: 0.72, height: 0.72 };
+const FORM_PAPER_COLOR = '#FFFFFF';
 const FORM_TEXT_COLOR = '#1C1C22';
 const FORM_PALETTE: Palette = {
   ...PALETTES.slate,
-  paper: '#FFFFFF',
+  paper: FORM_PAPER_COLOR,
+  // No panel is drawn on a form, so text that a composition sets on one lies on the paper.
+  primary: FORM_PAPER_COLOR,
   titleText: FORM_TEXT_COLOR,
   nameText: FORM_TEXT_COLOR,
   bodyText: FORM_TEXT_COLOR,

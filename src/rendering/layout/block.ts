@@ -38,6 +38,8 @@ export interface OrnamentElement {
   kind: 'ornament';
   box: Box;
   buildShapes: ShapeBuilder;
+  /** A panel is filled with the primary colour, and lies behind text. */
+  isPanel?: boolean;
 }
 
 export type ShapeBuilder = (box: Box, palette: Palette) => Shape[];

@@ -2,6 +2,8 @@ import type { Box } from '../../domain/geometry';
 import { isRtlLanguage } from '../../domain/languages';
 import type { Block, LayoutContext, LayoutElement, MeasuredBlock } from './block';
 
+/** Sizes are tuned for the height of a landscape page. A portrait page has room for more. */
+const PORTRAIT_SCALE = 1.12;
 const SCALE_STEP = 0.04;
 /** Wrapped text loses height faster than its scale, so one pass never reduces the scale by more than this. */
 const MAX_SCALE_REDUCTION = 0.16;
@@ -9,7 +11,7 @@ const MIN_SCALE = 0.1;
 
 /** Scales the whole composition down until it fits the height of `area`. */
 function measureToFit(block: Block, area: Box, context: LayoutContext): MeasuredBlock {
-  let scale = 1;
+  let scale = context.isPortrait ? PORTRAIT_SCALE : 1;
   let measured = block(area.width, scale, context);
   while (measured.height > area.height && scale > MIN_SCALE) {
     const reduction = Math.ceil((scale * (1 - area.height / measured.height)) / SCALE_STEP) * SCALE_STEP;

@@ -31,7 +31,7 @@ export function createPanel(buildShapes: ShapeBuilder, padding: Padding, block: 
     return {
       height: content.height + paddingHeight,
       placeElements: (box) => [
-        { kind: 'ornament', box, buildShapes },
+        { kind: 'ornament', box, buildShapes, isPanel: true },
         ...content.placeElements({
           x: getAlignedX(box, width, 'center'),
           y: box.y + padding.top * scale,

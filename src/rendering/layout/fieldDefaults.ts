@@ -3,11 +3,12 @@ import type { TextStyle } from '../text/textStyle';
 import type { LogicalAlignment } from './block';
 import type { TypeRole } from './typePairings';
 
-export type TextColorRole = 'titleText' | 'nameText' | 'bodyText' | 'accentText' | 'onPrimary';
+export type TextColorRole = 'titleText' | 'nameText' | 'bodyText' | 'accentText';
 
 /** How a composition sets a field, before the type pairing, the palette and the user's overrides apply. */
 export interface FieldFormat {
   typeRole: TypeRole;
+  /** The colour on paper. Text on a panel takes `onPrimary`. */
   colorRole: TextColorRole;
   /** In points, as EB Garamond would be set. Other faces are scaled to look as large. */
   fontSize: number;
@@ -32,7 +33,7 @@ const TEXT: FieldFormat = {
   align: 'center',
 };
 const HEADING: FieldFormat = { ...TEXT, minFontSize: 12, lineHeight: 1.16, lineCount: 1.4 };
-const LABEL: FieldFormat = { ...TEXT, typeRole: 'label', lineCount: 1.6, fontSize: 10.5, minFontSize: 6.5 };
+const LABEL: FieldFormat = { ...TEXT, typeRole: 'label', lineCount: 1.6, fontSize: 11, minFontSize: 6.5 };
 
 export const FIELD_DEFAULTS: Record<FieldId, FieldFormat> = {
   title: { ...HEADING, typeRole: 'title', colorRole: 'titleText', fontSize: 54 },
@@ -53,5 +54,5 @@ export const FIELD_DEFAULTS: Record<FieldId, FieldFormat> = {
   dateLabel: LABEL,
   signerName: { ...TEXT, typeRole: 'strong', lineCount: 1.6, fontSize: 14, minFontSize: 7 },
   signerTitle: LABEL,
-  serial: { ...LABEL, flow: 'heading', isUppercase: false, fontSize: 11 },
+  serial: { ...LABEL, typeRole: 'body', flow: 'heading', fontSize: 12 },
 };

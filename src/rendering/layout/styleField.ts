@@ -33,6 +33,8 @@ const OPTICAL_SIZE_FACTORS: Record<FontId, number> = {
 const UNCASED_LABEL_SIZE_FACTOR = 1.18;
 /** The user's font size holds until the rest of the page has shrunk to this scale. */
 const USER_FONT_SIZE_MIN_SCALE = 0.7;
+/** Keeps the loops of a script face clear of the lines above and below. */
+const SCRIPT_FACE_LINE_HEIGHT = 1.3;
 const SUBTITLE_LETTER_SPACING = 0.24;
 const CAPITALS_LETTER_SPACING = 0.13;
 const SHORT_CJK_TITLE = /^[\u3040-\u30FF\u3400-\u9FFF\uAC00-\uD7AF]{2,5}$/;
@@ -87,8 +89,9 @@ export function styleField(
   const pairing = TYPE_PAIRINGS[design.typePairingId];
   const override = design.fieldOverrides[fieldId] ?? {};
   const fontId = override.fontId ?? pairing.fonts[format.typeRole];
+  const isScriptFace = fontId === 'greatVibes';
   // The capitals of a script face are illegible side by side.
-  const isUppercase = fontId !== 'greatVibes' && isUppercaseField(format, pairing);
+  const isUppercase = !isScriptFace && isUppercaseField(format, pairing);
   const scaledFontSize =
     override.fontSize === undefined
       ? getDefaultFontSize(format, fontId, text) * scale
@@ -103,10 +106,10 @@ export function styleField(
       fontSize: Math.max(scaledFontSize, minFontSize),
       minFontSize,
       flow: format.flow,
-      lineHeight: format.lineHeight,
+      lineHeight: isScriptFace ? Math.max(format.lineHeight, SCRIPT_FACE_LINE_HEIGHT) : format.lineHeight,
       letterSpacing: getLetterSpacing(fieldId, text, isUppercase, pairing),
       align: override.align ?? getTextAlignment(format.align, design.language),
-      color: override.color ?? palette[format.colorRole],
+      color: palette[format.colorRole],
     },
   };
 }

@@ -1,6 +1,7 @@
 import type { EmblemId } from '../../../domain/designOptions';
 import { getEmblemShapes } from '../../emblems';
 import type { ShapeBuilder } from '../../layout/block';
+import { getPanelMetal, getPanelShade } from './panels';
 import { buildTaperedRulesPath } from './rules';
 
 export function drawEmblem(emblemId: EmblemId): ShapeBuilder {
@@ -8,10 +9,14 @@ export function drawEmblem(emblemId: EmblemId): ShapeBuilder {
     getEmblemShapes(emblemId, box, { metal: metalGradient, primary: isDark ? secondary : primary, paper });
 }
 
-/** For an emblem on a panel of the primary colour. */
+/** For an emblem on a panel, where it needs a lighter metal and a disc that is darker than the panel. */
 export function drawReversedEmblem(emblemId: EmblemId): ShapeBuilder {
-  return (box, { metalGradient, primary, onPrimary }) =>
-    getEmblemShapes(emblemId, box, { metal: metalGradient, primary: onPrimary, paper: primary });
+  return (box, palette) =>
+    getEmblemShapes(emblemId, box, {
+      metal: getPanelMetal(palette),
+      primary: getPanelShade(palette, 0.35),
+      paper: palette.primary,
+    });
 }
 
 /** An emblem as tall as its box, between two rules that fill the width. */

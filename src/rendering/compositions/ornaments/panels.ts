@@ -4,7 +4,6 @@ import { buildPolygonPath, buildRectanglePath, mirrorHorizontally } from '../../
 import type { Palette } from '../../palette';
 import type { Shape } from '../../shapes';
 
-const BLACK = '#000000';
 const KEYLINE_INSET = 5;
 const KEYLINE_WIDTH = 0.9;
 /** The part of the width of a banner that each tail takes. */
@@ -12,13 +11,21 @@ export const BANNER_TAIL_FRACTION = 0.075;
 /** The depth of the notch, as a part of the width of a pennant. */
 const PENNANT_NOTCH_FRACTION = 0.14;
 
+export function getPanelMetal({ metal }: Palette): string {
+  return mixColors(metal, '#FFF8E0', 0.55);
+}
+
+export function getPanelShade({ primary }: Palette, darkness: number): string {
+  return mixColors(primary, '#000000', darkness);
+}
+
 function insetBox({ x, y, width, height }: Box, insetX: number, insetY: number = insetX): Box {
   return { x: x + insetX, y: y + insetY, width: width - 2 * insetX, height: height - 2 * insetY };
 }
 
 /** A solid outline with a fine metal line inside its edge. */
 function buildKeylinedPanel(box: Box, buildPath: (box: Box) => string, palette: Palette): Shape[] {
-  const stroke = mixColors(palette.metal, palette.onPrimary, 0.3);
+  const stroke = getPanelMetal(palette);
   return [
     { kind: 'path', pathData: buildPath(box), fill: palette.primary },
     { kind: 'path', pathData: buildPath(insetBox(box, KEYLINE_INSET)), stroke, strokeWidth: KEYLINE_WIDTH },
@@ -46,8 +53,8 @@ export function buildBanner(box: Box, palette: Palette): Shape[] {
     { x: foldX, y: bottom + drop },
   ]);
   return [
-    { kind: 'path', pathData: mirrorHorizontally(tail, axisX), fill: mixColors(palette.primary, BLACK, 0.2) },
-    { kind: 'path', pathData: mirrorHorizontally(fold, axisX), fill: mixColors(palette.primary, BLACK, 0.5) },
+    { kind: 'path', pathData: mirrorHorizontally(tail, axisX), fill: getPanelShade(palette, 0.2) },
+    { kind: 'path', pathData: mirrorHorizontally(fold, axisX), fill: getPanelShade(palette, 0.5) },
     ...buildKeylinedPanel(front, buildRectanglePath, palette),
   ];
 }
@@ -62,10 +69,12 @@ function buildPennantPath({ x, y, width, height }: Box): string {
   ]);
 }
 
+/** Hangs over the frame, from the top edge of the page to the bottom of `box`. */
 export function buildPennant(box: Box, palette: Palette): Shape[] {
-  return buildKeylinedPanel(box, buildPennantPath, palette);
+  const y = -2 * KEYLINE_INSET;
+  return buildKeylinedPanel({ ...box, y, height: box.y + box.height - y }, buildPennantPath, palette);
 }
 
-export function buildHeaderBand(box: Box, palette: Palette): Shape[] {
+export function buildPlaque(box: Box, palette: Palette): Shape[] {
   return buildKeylinedPanel(box, buildRectanglePath, palette);
 }

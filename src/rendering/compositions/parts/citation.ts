@@ -12,6 +12,7 @@ export const CENTERED_CITATION: StackItem[] = [
   limitWidth(createField('leadIn'), MAX_BODY_WIDTH),
   4,
   createField('name'),
+  2,
   createOrnament(buildDiamondRule, { width: 340, height: 10 }),
   4,
   limitWidth(createField('group'), MAX_BODY_WIDTH),
@@ -20,12 +21,12 @@ export const CENTERED_CITATION: StackItem[] = [
 ];
 
 export const START_CITATION: StackItem[] = [
-  createField('leadIn', { align: 'start' }),
+  createField('leadIn', { align: 'start', fontSize: 19 }),
   3,
   createField('name', { align: 'start' }),
   createField('group', { align: 'start' }),
-  4,
+  7,
   createOrnament(buildBar, { width: 64, height: 3 }, 'start'),
-  9,
-  limitWidth(createField('body', { align: 'start', lineCount: 6 }), MAX_BODY_WIDTH, 'start'),
+  12,
+  limitWidth(createField('body', { align: 'start', fontSize: 19, lineCount: 6 }), MAX_BODY_WIDTH, 'start'),
 ];

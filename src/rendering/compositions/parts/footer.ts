@@ -1,14 +1,15 @@
 import { EMPTY_BLOCK, type Block, type LayoutContext, type LogicalAlignment } from '../../layout/block';
 import { limitWidth } from '../../layout/containers';
 import { createField } from '../../layout/field';
+import { FIELD_DEFAULTS } from '../../layout/fieldDefaults';
 import { createOrnament, createSlot } from '../../layout/graphics';
-import { createRow } from '../../layout/row';
+import { createRow, type RowItem } from '../../layout/row';
 import { createAnchoredPair, createStack } from '../../layout/stack';
 import { buildRule } from '../ornaments/rules';
 
 const SEAL_SIZE = { width: 78, height: 78 };
 const SIGNATURE_SIZE = { width: 140, height: 40 };
-const MAX_FOOTER_WIDTH = 530;
+const MAX_FOOTER_WIDTH = 520;
 const RULE = createOrnament(buildRule, { width: Infinity, height: 9 });
 
 export function isSigned({ design, texts }: LayoutContext): boolean {
@@ -28,10 +29,14 @@ function createRuledColumn(upperBlocks: Block[], lowerBlocks: Block[]): Block {
   return createAnchoredPair(createStack(upperBlocks), createStack([RULE, ...lowerBlocks]));
 }
 
-function createDateColumn({ texts }: LayoutContext, align: LogicalAlignment): Block {
+function createDateColumn(
+  { texts }: LayoutContext,
+  align: LogicalAlignment,
+  lastLine: Block = EMPTY_BLOCK,
+): Block {
   return texts.date === '' && texts.dateLabel === ''
-    ? EMPTY_BLOCK
-    : createRuledColumn([createField('date', { align })], [createField('dateLabel', { align })]);
+    ? lastLine
+    : createRuledColumn([createField('date', { align })], [createField('dateLabel', { align }), lastLine]);
 }
 
 /** The signature over the signer's name and title. An unsigned certificate gets no rule. */
@@ -49,7 +54,7 @@ export function createSignerColumn(
 /** The organization under its signer. On an unsigned certificate it stands on the rule, over the serial. */
 function createIssuerColumn(context: LayoutContext): Block {
   if (isSigned(context)) {
-    return createSignerColumn(context, 'center', createField('organization', { fontSize: 14 }));
+    return createSignerColumn(context, 'center', createField('organization', { fontSize: 15.5 }));
   }
   const upperBlocks = [createSignature('center'), createField('organization')];
   return context.texts.organization === ''
@@ -57,59 +62,56 @@ function createIssuerColumn(context: LayoutContext): Block {
     : createRuledColumn(upperBlocks, [createField('serial')]);
 }
 
-/** The date and `endColumn` on either side of the seal and `centerpiece`. */
+/** The signer. On an unsigned certificate the serial stands on the rule, to balance the date. */
+function createSerialColumn(context: LayoutContext): Block {
+  if (isSigned(context) || context.texts.serial === '') {
+    return createSignerColumn(context, 'center');
+  }
+  return createRuledColumn([createSignature('center'), createField('serial', FIELD_DEFAULTS.date)], []);
+}
+
+function createCenterColumn({ design }: LayoutContext, centerpiece: Block): RowItem {
+  if (centerpiece === EMPTY_BLOCK) {
+    return [design.slots.seal.asset ? 24 : 17, createSeal('center')];
+  }
+  return design.slots.seal.asset
+    ? [
+        42,
+        createRow([
+          [6, centerpiece],
+          [5, createSeal('center')],
+        ]),
+      ]
+    : [26, createStack([createSlot('seal', SEAL_SIZE, 'center', 0), centerpiece])];
+}
+
+/** The date and `endColumn` on either side of the seal and `centerpiece`. Unless signed, `endColumn` holds the serial. */
 function createSymmetricRow(context: LayoutContext, centerpiece: Block, endColumn: Block): Block {
-  const hasTwoGraphics = centerpiece !== EMPTY_BLOCK && context.design.slots.seal.asset !== null;
-  const graphics = hasTwoGraphics
-    ? createRow([
-        [6, centerpiece],
-        [5, createSeal('end')],
-      ])
-    : createStack([
-        createSlot('seal', SEAL_SIZE, 'center', centerpiece === EMPTY_BLOCK ? 0.5 : 0),
-        centerpiece,
-      ]);
-  const row = createRow([
-    [33, createDateColumn(context, 'center')],
-    2,
-    [hasTwoGraphics ? 40 : 26, graphics],
-    2,
-    [33, endColumn],
-  ]);
+  const dateColumn = createDateColumn(
+    context,
+    'center',
+    isSigned(context) ? createField('serial') : EMPTY_BLOCK,
+  );
+  const row = createRow([[33, dateColumn], 2, createCenterColumn(context, centerpiece), 2, [33, endColumn]]);
   return limitWidth(row, MAX_FOOTER_WIDTH);
 }
 
 /** A centred footer that names the organization. */
 export function createIssuerFooter(context: LayoutContext, centerpiece: Block = EMPTY_BLOCK): Block {
-  const row = createSymmetricRow(context, centerpiece, createIssuerColumn(context));
-  return isSigned(context) ? createStack([row, 4, limitWidth(createField('serial'), 260)]) : row;
+  return createSymmetricRow(context, centerpiece, createIssuerColumn(context));
 }
 
 /** A centred footer for a composition that names the organization elsewhere. */
 export function createDateFooter(context: LayoutContext, centerpiece: Block = EMPTY_BLOCK): Block {
-  if (isSigned(context)) {
-    const row = createSymmetricRow(context, centerpiece, createSignerColumn(context, 'center'));
-    return createStack([row, 4, limitWidth(createField('serial'), 260)]);
+  if (isSigned(context) || centerpiece !== EMPTY_BLOCK || context.design.slots.seal.asset) {
+    return createSymmetricRow(context, centerpiece, createSerialColumn(context));
   }
-  if (centerpiece === EMPTY_BLOCK && !context.design.slots.seal.asset) {
-    const dateline = createStack([
-      createField('dateLabel'),
-      createField('date'),
-      RULE,
-      createField('serial'),
-    ]);
-    return createRow([
-      [3, createSeal('center')],
-      [4, limitWidth(dateline, 170)],
-      [3, createSignature('center')],
-    ]);
-  }
-  const serial = createField('serial', { typeRole: 'body', fontSize: 17, lineHeight: 1.2 });
-  const serialColumn =
-    context.texts.serial === ''
-      ? createSignature('center')
-      : createRuledColumn([createSignature('center'), serial], []);
-  return createSymmetricRow(context, centerpiece, serialColumn);
+  const dateColumn = limitWidth(createDateColumn(context, 'center', createField('serial')), 170);
+  return createRow([
+    [3, createSeal('center')],
+    [4, dateColumn],
+    [3, createSignature('center')],
+  ]);
 }
 
 /** The date and the signer from the start of a row, and the seal at its end. */
