@@ -12,7 +12,11 @@ export function insertRecipient(database: Database, recipient: Recipient): void 
   insertRow(database, 'recipients', { ...recipient, extra: JSON.stringify(recipient.extra) });
 }
 
-export function updateRecipient(database: Database, recipientId: string, fields: RecipientFields): void {
+export function updateRecipient(
+  database: Database,
+  recipientId: string,
+  fields: Partial<RecipientFields> & Pick<RecipientFields, 'extra'>,
+): void {
   updateRow(database, 'recipients', recipientId, { ...fields, extra: JSON.stringify(fields.extra) });
 }
 

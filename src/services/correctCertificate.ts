@@ -5,7 +5,7 @@ import { updateLogEntry } from '../db/logEntryRepository';
 import { updateRecipient } from '../db/recipientRepository';
 import type { CertificateDesign, DraftValues } from '../domain/design';
 import { parseDraftValues } from '../domain/draftValues';
-import type { Certificate, RecipientFields } from '../domain/records';
+import type { Certificate } from '../domain/records';
 import { getDocTitle } from '../rendering/fieldTexts';
 
 export interface Correction {
@@ -14,14 +14,19 @@ export interface Correction {
   values: DraftValues;
 }
 
-function toRecipientFields({ name, group, organization, phone, extra }: Certificate): RecipientFields {
-  return { name, group: group || null, organization: organization || null, phone, extra };
-}
-
 function saveCertificate(database: Database, certificate: Certificate): void {
+  const { id, recipientId, name, group, organization, phone, extra } = certificate;
+  const original = getCertificate(database, id);
   updateCertificate(database, certificate);
-  if (certificate.recipientId)
-    updateRecipient(database, certificate.recipientId, toRecipientFields(certificate));
+  if (!recipientId) return;
+  // An unchanged group or organization may come from the batch, and must go on following it.
+  updateRecipient(database, recipientId, {
+    name,
+    phone,
+    extra,
+    ...(group !== original.group && { group: group || null }),
+    ...(organization !== original.organization && { organization: organization || null }),
+  });
 }
 
 /** Changes an issued certificate, its log entry and its roster row. The serial and the delivery record stay. */
