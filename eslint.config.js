@@ -105,7 +105,7 @@ module.exports = defineConfig([
   restrictImports(['src/services/**'], [UI_IMPORTS]),
   restrictImports(['src/{db,platform}/**'], [UI_IMPORTS, SERVICE_IMPORTS]),
   restrictImports(
-    ['src/{domain,roster,catalog}/**', 'src/rendering/**/*.ts'],
+    ['src/{domain,roster,catalog,editing}/**', 'src/rendering/**/*.ts'],
     [UI_IMPORTS, SERVICE_IMPORTS, STORAGE_IMPORTS, FRAMEWORK_IMPORTS],
   ),
 ]);
