@@ -12,7 +12,8 @@ export function PressableSurface({ style, onPress, ...pressableProps }: Pressabl
     <Pressable
       role="button"
       {...pressableProps}
-      onPress={() => onPress()}
+      // Handlers take no press event, and report their own failures.
+      onPress={() => void onPress()}
       style={({ pressed }) => [style, pressed && styles.pressed, pressableProps.disabled && styles.disabled]}
     />
   );

@@ -68,7 +68,7 @@ export const LIGHT_COLORS: ThemeColors = {
   successFill: '#16A34A',
   paper: '#FFFCF4',
   status: {
-    neutral: { text: '#475569', tint: '#E2E8F0' },
+    neutral: { text: '#475569', tint: '#4755691C' },
     info: { text: '#1D4ED8', tint: '#DBEAFE' },
     success: { text: '#166534', tint: '#DCFCE7' },
     warning: { text: '#92400E', tint: '#FEF3C7' },

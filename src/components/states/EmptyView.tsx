@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING, type StatusTone } from '../../theme';
 import { AppText } from '../AppText';
 import { Button, type ButtonProps } from '../Button';
+import { Card } from '../Card';
 import type { IconName } from '../Icon';
 import { IconTile } from '../IconTile';
 
@@ -19,7 +20,9 @@ export interface EmptyViewProps {
 export function EmptyView({ icon, tone, title, message, actions = [] }: EmptyViewProps): ReactElement {
   return (
     <View style={styles.view}>
-      <IconTile icon={icon} tone={tone} size={72} />
+      <Card style={styles.iconCard}>
+        <IconTile icon={icon} tone={tone} size={72} />
+      </Card>
       <AppText role="heading" variant="subtitle" isCentered>
         {title}
       </AppText>
@@ -48,5 +51,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.xl,
   },
+  iconCard: { padding: SPACING.sm, borderRadius: 30, marginBottom: SPACING.xs },
   actions: { alignSelf: 'stretch', gap: SPACING.md, paddingTop: SPACING.sm },
 });

@@ -2,7 +2,8 @@ import { useCallback, useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getTemplateSampleValues } from '../../catalog';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
+import type { ButtonProps } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { ScrollLayout } from '../../components/layouts/ScrollLayout';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
@@ -21,7 +22,7 @@ import { findTemplateListing, type TemplateListing } from '../../services/templa
 import { SPACING } from '../../theme';
 import { CustomTemplateActions } from './CustomTemplateActions';
 
-const PREVIEW_HEIGHT_FRACTION = 0.55;
+const PREVIEW_HEIGHT_FRACTION = 0.5;
 
 function TemplateDetails({
   listing,
@@ -48,27 +49,21 @@ function TemplateDetails({
     });
   }
 
+  const primaryButton: ButtonProps = {
+    label: t('templates.use'),
+    onPress: () => openEditor(purpose ?? 'certificate'),
+  };
+  const batchButton: ButtonProps = {
+    label: t('home.newBatch'),
+    icon: 'people-outline',
+    variant: 'secondary',
+    onPress: () => openEditor('batch'),
+  };
+
   return (
     <ScrollLayout
       title={name}
-      footer={
-        <View style={styles.buttons}>
-          {!purpose && (
-            <Button
-              label={t('home.newBatch')}
-              icon="people-outline"
-              variant="secondary"
-              onPress={() => openEditor('batch')}
-              style={styles.button}
-            />
-          )}
-          <Button
-            label={t('templates.use')}
-            onPress={() => openEditor(purpose ?? 'certificate')}
-            style={styles.button}
-          />
-        </View>
-      }
+      footer={<ButtonRow buttons={purpose ? [primaryButton] : [batchButton, primaryButton]} />}
     >
       <View style={styles.preview}>
         <ZoomablePreview
@@ -124,6 +119,4 @@ export function TemplatePreviewScreen({ route, navigation }: ScreenProps<'Templa
 const styles = StyleSheet.create({
   preview: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg },
   badges: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
-  buttons: { flexDirection: 'row', gap: SPACING.md },
-  button: { flex: 1 },
 });
