@@ -3,7 +3,8 @@ import type { TextLine } from '../scene';
 import { splitGraphemes } from '../text/graphemes';
 import { createGraphemeLine, resolveSealFace } from './sealText';
 
-const CELL_FILL_RATIO = 0.94;
+const CELL_FILL_RATIO = 0.96;
+const MAX_ROW_HEIGHT_RATIO = 1.25;
 
 function getLongestRowLength(rows: string[][]): number {
   return Math.max(...rows.map((row) => row.length));
@@ -31,13 +32,15 @@ function splitIntoRows(texts: string[]): string[][] {
 export function layoutCharacterGrid(texts: string[], box: Box, color: string): TextLine[] {
   const rows = splitIntoRows(texts);
   const faceId = resolveSealFace(texts.join(''));
-  const height = box.height / rows.length;
-  const fontSize = Math.min(height, box.width / getLongestRowLength(rows)) * CELL_FILL_RATIO;
+  const cellSize = box.width / Math.max(rows.length, getLongestRowLength(rows));
+  const fontSize = cellSize * CELL_FILL_RATIO;
+  const height = Math.min(box.height / rows.length, cellSize * MAX_ROW_HEIGHT_RATIO);
+  const top = box.y + (box.height - height * rows.length) / 2;
 
   return rows.flatMap((row, rowIndex) => {
     const width = box.width / row.length;
     return row.map((text, columnIndex) => {
-      const cell = { x: box.x + columnIndex * width, y: box.y + rowIndex * height, width, height };
+      const cell = { x: box.x + columnIndex * width, y: top + rowIndex * height, width, height };
       return createGraphemeLine({ text, box: cell, faceId, fontSize, color });
     });
   });

@@ -13,12 +13,14 @@ import {
 } from './arcText';
 import { layoutCharacterGrid } from './characterGrid';
 import { getCenteredBox, ROUND_CONTENT_RADIUS, SEAL_CENTER, type SealDrawing } from './sealCanvas';
-import { isCjkText, layoutStraightText } from './sealText';
+import { drawRowRules, isCjkText, layoutStraightText, splitIntoRowBoxes } from './sealText';
 
 const INNER_RING_RADIUS = 56;
 const CENTER_CONTENT_RADIUS = 53;
 const CENTER_STAR_RADIUS = 36;
 const SMALL_STAR_RADIUS = 6;
+const TOP_STAR_ANGLES = [-75, -90, -105];
+const BOTTOM_STAR_ANGLES = [75, 90, 105];
 
 const MAX_ARC_FONT_SIZE = 22;
 /** The rest of the ring separates the two arcs. */
@@ -26,7 +28,10 @@ const MAX_TOTAL_SPAN_DEGREES = 300;
 /** Short text is spaced out towards this span. */
 const PREFERRED_TOTAL_SPAN_DEGREES = 250;
 
-const STACK_HEIGHT = 112;
+const STACK_WIDTH = 156;
+const STACK_FONT_SIZE = 36;
+/** For one, two and three rows. */
+const STACK_HEIGHTS = [84, 88, 108];
 
 function drawRingStars(angles: number[], color: string): Shape {
   const stars = angles.map((degrees) =>
@@ -37,8 +42,8 @@ function drawRingStars(angles: number[], color: string): Shape {
 
 /** Puts a star in each gap between two arcs, or three stars in place of an empty arc. */
 function getStarAngles(topSpanDegrees: number, bottomSpanDegrees: number): number[] {
-  if (bottomSpanDegrees === 0) return [75, 90, 105];
-  if (topSpanDegrees === 0) return [-75, -90, -105];
+  if (bottomSpanDegrees === 0) return BOTTOM_STAR_ANGLES;
+  if (topSpanDegrees === 0) return TOP_STAR_ANGLES;
   const rightGapDegrees = (topSpanDegrees - bottomSpanDegrees) / 4;
   return [rightGapDegrees, 180 - rightGapDegrees];
 }
@@ -80,7 +85,7 @@ function getInscribedBox(radius: number, top: number, height: number): Box {
 function layoutCenterText(text: string, radius: number, color: string): TextLine[] {
   if (isCjkText(text)) return layoutCharacterGrid([text], getCenteredBox(radius * Math.SQRT2), color);
   const box = getInscribedBox(radius, SEAL_CENTER.y - radius / 2, radius);
-  return layoutStraightText(text, box, { fontSize: radius * 0.6, minFontSize: radius * 0.4, color });
+  return layoutStraightText(text, box, { fontSize: radius * 0.6, color });
 }
 
 function drawArcSeal([topText = '', centerText = '', bottomText = '']: string[], color: string): SealDrawing {
@@ -100,13 +105,18 @@ function drawArcSeal([topText = '', centerText = '', bottomText = '']: string[],
 }
 
 function drawStackedSeal(texts: string[], color: string): SealDrawing {
-  const rowHeight = STACK_HEIGHT / Math.max(texts.length, 1.5);
-  const top = SEAL_CENTER.y - (rowHeight * texts.length) / 2;
+  const rowBoxes = splitIntoRowBoxes(
+    getCenteredBox(STACK_WIDTH, STACK_HEIGHTS[texts.length - 1]),
+    texts.length,
+  );
   return {
-    shapes: [drawRingStars([-75, -90, -105, 75, 90, 105], color)],
-    lines: texts.flatMap((text, rowIndex) => {
-      const box = getInscribedBox(ROUND_CONTENT_RADIUS, top + rowIndex * rowHeight, rowHeight);
-      return layoutStraightText(text, box, { fontSize: 36, minFontSize: 22, color });
+    shapes: [
+      drawRingStars([...TOP_STAR_ANGLES, ...BOTTOM_STAR_ANGLES], color),
+      ...drawRowRules(rowBoxes, color),
+    ],
+    lines: rowBoxes.flatMap(({ y, height }, rowIndex) => {
+      const box = getInscribedBox(ROUND_CONTENT_RADIUS, y, height);
+      return layoutStraightText(texts[rowIndex], box, { fontSize: STACK_FONT_SIZE, color });
     }),
   };
 }

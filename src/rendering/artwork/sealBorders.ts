@@ -10,7 +10,7 @@ import {
 import type { Shape } from '../shapes';
 import { SEAL_CENTER } from './sealCanvas';
 
-const ROUND_SCALLOP_COUNT = 32;
+const ROUND_SCALLOP_COUNT = 40;
 const SIDE_SCALLOP_COUNT = 10;
 
 /** Closes a path from `topSidePath`, which is relative to the centre and ends where the right side starts. */
@@ -45,7 +45,7 @@ function listRoundOutlines(border: SealBorder): string[] {
     case 'double':
       return [99, 94, 90.5, 89].map(buildCircle);
     case 'scalloped':
-      return [buildScallopedCirclePath(SEAL_CENTER, 99.5, ROUND_SCALLOP_COUNT), buildCircle(90)];
+      return [buildScallopedCirclePath(SEAL_CENTER, 99.5, ROUND_SCALLOP_COUNT), buildCircle(89)];
   }
 }
 

@@ -1,29 +1,23 @@
-import { buildLinePath } from '../geometry';
-import type { Shape } from '../shapes';
 import { layoutCharacterGrid } from './characterGrid';
 import { getCenteredBox, SQUARE_CONTENT_SIZE, type SealDrawing } from './sealCanvas';
-import { isCjkText, layoutStraightText } from './sealText';
+import { drawRowRules, isCjkText, layoutStraightText, splitIntoRowBoxes } from './sealText';
 
+const ROW_PADDING = 4;
 const GRID_BOX = getCenteredBox(SQUARE_CONTENT_SIZE);
-const ROWS_BOX = getCenteredBox(SQUARE_CONTENT_SIZE - 8, SQUARE_CONTENT_SIZE);
-
-function drawRule(y: number, color: string): Shape {
-  const pathData = buildLinePath({ x: ROWS_BOX.x, y }, { x: ROWS_BOX.x + ROWS_BOX.width, y });
-  return { kind: 'path', pathData, stroke: color, strokeWidth: 2 };
-}
+const ROWS_BOX = getCenteredBox(SQUARE_CONTENT_SIZE - 2 * ROW_PADDING, SQUARE_CONTENT_SIZE);
+const FONT_SIZE_PER_ROW_HEIGHT = 0.62;
 
 function drawRuledRows(texts: string[], color: string): SealDrawing {
-  const height = ROWS_BOX.height / texts.length;
-  const rowBoxes = texts.map((_, rowIndex) => ({ ...ROWS_BOX, y: ROWS_BOX.y + rowIndex * height, height }));
+  const rowBoxes = splitIntoRowBoxes(ROWS_BOX, texts.length);
   return {
-    shapes: rowBoxes.slice(1).map(({ y }) => drawRule(y, color)),
-    lines: texts.flatMap((text, rowIndex) =>
-      layoutStraightText(text, rowBoxes[rowIndex], {
-        fontSize: height * 0.62,
-        minFontSize: height * 0.3,
+    shapes: drawRowRules(rowBoxes, color),
+    lines: rowBoxes.flatMap((row, rowIndex) => {
+      const box = { ...row, y: row.y + ROW_PADDING, height: row.height - 2 * ROW_PADDING };
+      return layoutStraightText(texts[rowIndex], box, {
+        fontSize: row.height * FONT_SIZE_PER_ROW_HEIGHT,
         color,
-      }),
-    ),
+      });
+    }),
   };
 }
 
