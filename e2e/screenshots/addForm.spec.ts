@@ -1,0 +1,50 @@
+import { buildImageBytes } from '../../test/support/imageBytes';
+import { chooseFile, openApp, saveScreenshot, saveScreenshotVariants, setSwitches, test } from '../support';
+import { UNREADABLE_IMAGE } from '../support/assets';
+import { getButton, getInput, startDrag } from '../support/editor';
+import { applyCrop, chooseFormPhoto, openAddForm } from '../support/forms';
+
+test('Add my form', async ({ page }) => {
+  await openApp(page);
+  await openAddForm(page);
+  await saveScreenshotVariants(page, 'add-form-source');
+  for (const scanResult of ['cancelled', 'denied', 'unavailable'] as const) {
+    await setSwitches(page, { scanResult });
+    await getButton(page, 'Scan a paper form').click();
+    await saveScreenshot(page, `add-form-scan-${scanResult}`);
+  }
+  await chooseFile(page, () => getButton(page, 'Choose from Files').click(), UNREADABLE_IMAGE);
+  await saveScreenshot(page, 'add-form-unreadable');
+  const buffer = Buffer.from(buildImageBytes('png', { width: 9000, height: 9000 }));
+  await chooseFile(page, () => getButton(page, 'Choose from Files').click(), {
+    name: 'poster.png',
+    mimeType: 'image/png',
+    buffer,
+  });
+  await saveScreenshot(page, 'add-form-oversized');
+
+  await chooseFormPhoto(page);
+  await startDrag(page, page.getByTestId('resize-handle-top-left'), 37, 35);
+  await page.mouse.up();
+  await startDrag(page, page.getByTestId('resize-handle-bottom-right'), -39, -38);
+  await page.mouse.up();
+  await saveScreenshotVariants(page, 'add-form-crop');
+  await getButton(page, 'Rotate').click();
+  await getButton(page, 'Fine-tune').click();
+  await saveScreenshot(page, 'add-form-crop-rotated');
+  await getButton(page, 'Rotate').click({ clickCount: 3 });
+
+  await applyCrop(page);
+  await saveScreenshot(page, 'add-form-masks-empty');
+  await getButton(page, 'Cover an area').click();
+  await saveScreenshotVariants(page, 'add-form-masks');
+  await getButton(page, 'Continue').click();
+  await getInput(page, 'Template name').fill('Sunday school merit');
+  await saveScreenshot(page, 'add-form-name');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Save template').waitFor();
+  await saveScreenshot(page, 'add-form-editor');
+  await getButton(page, 'Save template').click();
+  await getButton(page, 'Use').waitFor();
+  await saveScreenshot(page, 'add-form-saved');
+});
