@@ -19,6 +19,8 @@ import { createThemedStyles, RADII, SIZES } from '../theme';
 
 interface DraggableBoxProps extends BoxDragOptions, Partial<ResizeLimits> {
   isResizable?: boolean;
+  /** Lets every touch through to the views below. */
+  isDisabled?: boolean;
   /** Points that attract the centre of the box, in fractions of the container. Each shows its guides. */
   snapTargets?: Offset[];
   /** Fills the box and follows it. */
@@ -101,6 +103,7 @@ function CornerHandle({
  */
 export function DraggableBox({
   isResizable = true,
+  isDisabled,
   isAspectLocked = false,
   minSize = DEFAULT_MIN_BOX_SIZE,
   snapTargets = [],
@@ -143,7 +146,7 @@ export function DraggableBox({
   });
 
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay, isDisabled && styles.disabled]}>
       {snapTargets.flatMap(({ x, y }, index) => [
         <SnapGuide key={`x${index}`} {...partProps} axis="x" position={x} />,
         <SnapGuide key={`y${index}`} {...partProps} axis="y" position={y} />,
@@ -163,6 +166,7 @@ export function DraggableBox({
 const useStyles = createThemedStyles((colors) => ({
   // Under an RTL root, `left` would be mirrored.
   overlay: { direction: 'ltr', pointerEvents: 'box-none' },
+  disabled: { pointerEvents: 'none' },
   outline: {
     position: 'absolute',
     borderRadius: RADII.page,

@@ -1,5 +1,5 @@
 import type { CertificateDesign, FieldValues } from '../domain/design';
-import { WORDING_FIELD_IDS, type FieldId } from '../domain/designOptions';
+import { VALUE_FIELD_IDS, WORDING_FIELD_IDS, type FieldId } from '../domain/designOptions';
 import { findPlaceholderValue, listPlaceholderNames } from '../domain/placeholders';
 import { getPlaceholderValues } from '../rendering/fieldTexts';
 
@@ -27,6 +27,11 @@ export function findPlaceholderProblems(
       ];
     }),
   );
+}
+
+/** Returns the field to edit first: for an empty {group} that is the group, not the wording. */
+export function getFieldToFix({ fieldId, placeholder }: FieldProblem): FieldId {
+  return VALUE_FIELD_IDS.find((valueFieldId) => placeholder === `{${valueFieldId}}`) ?? fieldId;
 }
 
 export function isWarning({ kind }: FieldProblem): boolean {

@@ -1,12 +1,12 @@
 import type { CertificateDesign, FieldValues } from '../domain/design';
 import { FIELD_IDS, type FieldId } from '../domain/designOptions';
-import { getPageSize, toAbsoluteBox, toRelativeBox, type Box } from '../domain/geometry';
-import { getBoxCenter } from '../rendering/geometry';
+import type { Box } from '../domain/geometry';
 import { getBackdrop } from '../rendering/layout/backdrop';
 import { layoutCertificate } from '../rendering/layoutCertificate';
 import type { CertificateScene } from '../rendering/scene';
 import { getMovedBox, overrideField, setMovedBox } from './elementEdits';
 import { ELEMENT_IDS, findElementBox, type ElementId } from './elements';
+import { mapMovedBoxes } from './mapMovedBoxes';
 import { isLegibleColor } from './textColors';
 
 export type StyleChanges = Partial<
@@ -18,36 +18,6 @@ const OVERLAP_TOLERANCE = 3;
 
 export function listMovedElements(design: CertificateDesign): ElementId[] {
   return ELEMENT_IDS.filter((elementId) => getMovedBox(design, elementId) !== null);
-}
-
-/** Keeps the relative position of the centre, and the size as far as `newArea` holds it. */
-function mapBoxToArea(box: Box, oldArea: Box, newArea: Box): Box {
-  const center = getBoxCenter(box);
-  const width = Math.min(box.width, newArea.width);
-  const height = Math.min(box.height, newArea.height);
-  const left = ((center.x - oldArea.x) / oldArea.width) * newArea.width - width / 2;
-  const top = ((center.y - oldArea.y) / oldArea.height) * newArea.height - height / 2;
-  return {
-    x: newArea.x + Math.min(Math.max(left, 0), newArea.width - width),
-    y: newArea.y + Math.min(Math.max(top, 0), newArea.height - height),
-    width,
-    height,
-  };
-}
-
-function moveIntoSafeArea(oldDesign: CertificateDesign, newDesign: CertificateDesign): CertificateDesign {
-  const oldPage = getPageSize(oldDesign.paper, oldDesign.orientation);
-  const newPage = getPageSize(newDesign.paper, newDesign.orientation);
-  return ELEMENT_IDS.reduce((design, elementId) => {
-    const movedBox = getMovedBox(design, elementId);
-    if (!movedBox) return design;
-    const box = mapBoxToArea(
-      toAbsoluteBox(movedBox, oldPage),
-      getBackdrop(oldDesign).safeArea,
-      getBackdrop(newDesign).safeArea,
-    );
-    return setMovedBox(design, elementId, toRelativeBox(box, newPage));
-  }, newDesign);
 }
 
 function resetPositions(design: CertificateDesign, elementIds: ElementId[]): CertificateDesign {
@@ -117,14 +87,12 @@ function adaptPositions(
   ) {
     return resetPositions(newDesign, listMovedElements(newDesign));
   }
-  // Positions on a form follow what the form prints.
-  if (newDesign.background.kind === 'image') return newDesign;
-  const hasNewSafeArea = newDesign.frameId !== oldDesign.frameId || newDesign.paper !== oldDesign.paper;
-  return resolveNewOverlaps(
-    oldDesign,
-    hasNewSafeArea ? moveIntoSafeArea(oldDesign, newDesign) : newDesign,
-    values,
-  );
+  const hasNewArea = newDesign.frameId !== oldDesign.frameId || newDesign.paper !== oldDesign.paper;
+  const mappedDesign = hasNewArea ? mapMovedBoxes(oldDesign, newDesign) : newDesign;
+  // Positions on a form follow what the form prints, so they are never reset.
+  return newDesign.background.kind === 'image'
+    ? mappedDesign
+    : resolveNewOverlaps(oldDesign, mappedDesign, values);
 }
 
 /** Applies `changes`, and keeps the positions and colours that the user set wherever the text stays legible. */

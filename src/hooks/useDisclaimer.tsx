@@ -7,7 +7,7 @@ import { useServiceContext } from './useServiceContext';
 import { useTranslation } from './useTranslation';
 
 /**
- * Returns a function that shows the disclaimer unless it was shown before, and resolves when it is closed.
+ * Returns a function that shows the disclaimer unless it was shown before, and resolves when it is accepted.
  * It never rejects: when the flag store fails, the disclaimer is shown again next time.
  */
 export function useDisclaimer(): () => Promise<void> {
@@ -21,10 +21,11 @@ export function useDisclaimer(): () => Promise<void> {
   return async function showDisclaimerOnce() {
     if (await flagStore.hasFlag('disclaimerShown').catch(() => false)) return;
     Keyboard.dismiss();
+    // The sheet has no `onClose`, because the second tap of a double tap on Save lands on its scrim.
     await new Promise<void>((resolve) =>
       showSheet(id, {
         title: t('disclaimer.title'),
-        onClose: () => resolve(),
+
         children: <AppText tone="secondary">{t('disclaimer.text')}</AppText>,
         footer: <Button label={t('editor.acceptDisclaimer')} onPress={resolve} />,
       }),

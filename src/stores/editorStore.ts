@@ -2,13 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CertificateDesign } from '../domain/design';
 import type { FieldId } from '../domain/designOptions';
 import type { EditorContent } from '../domain/editorDraft';
-import {
-  isAssetKind,
-  isTextField,
-  isWordingField,
-  type ElementId,
-  type TextFieldId,
-} from '../editing/elements';
+import { isTextField, isWordingField, type ElementId, type TextFieldId } from '../editing/elements';
 import { getFieldText, getMaxTextLength, setFieldText } from '../editing/elementEdits';
 import { createHistory, recordEdit, redoEdit, undoEdit, type History } from '../editing/history';
 import { insertPlaceholder, type TextSelection } from '../editing/insertPlaceholder';
@@ -46,7 +40,7 @@ export interface EditorActions {
   openTab: (tab: EditorTab) => void;
   selectElement: (elementId: ElementId | null) => void;
   setTextSelection: (fieldId: TextFieldId, selection: TextSelection) => void;
-  /** Opens the tab of the element and focuses its input. An element without an input opens the style panel. */
+  /** Opens the tab of the element and focuses its input. An element without a text input opens the style panel. */
   revealElement: (elementId: ElementId) => void;
   clearFocusRequest: () => void;
   startAdjusting: (elementId: ElementId) => void;
@@ -113,12 +107,12 @@ export function createEditorStore(initialContent: EditorContent, clock: Clock): 
       setTextSelection: (fieldId, selection) =>
         set({ textSelections: { ...get().textSelections, [fieldId]: selection }, selectionRequestId: null }),
       revealElement(elementId) {
-        if (isAssetKind(elementId) || elementId === 'serial') return get().startAdjusting(elementId);
+        if (!isTextField(elementId)) return get().startAdjusting(elementId);
         set({
           selectedId: elementId,
           tab: getFieldTab(elementId),
           isAdjusting: false,
-          focusRequestId: isTextField(elementId) ? elementId : null,
+          focusRequestId: elementId,
         });
       },
       clearFocusRequest: () => set({ focusRequestId: null }),

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { MenuButton, type MenuItem } from '../../components/sheets/MenuSheet';
 import { PromptSheet } from '../../components/sheets/PromptSheet';
@@ -12,6 +13,9 @@ import { useStackNavigation } from '../../navigation/routes';
 import { createCustomTemplate } from '../../services/customTemplates';
 import { useEditor, useEditorActions, useEditorState } from './editorContext';
 
+/** In a narrower window, Redo moves to the menu to leave room for the title. */
+const MIN_REDO_BUTTON_WINDOW_WIDTH = 375;
+
 /** Undo, redo and the menu of the title bar. */
 export function EditorActionButtons({ onDiscard }: { onDiscard: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -23,6 +27,7 @@ export function EditorActionButtons({ onDiscard }: { onDiscard: () => void }): R
   const hasChanges = useEditorState((state) => state.hasChanges);
   const { undo, redo } = useEditorActions();
   const [isNamePromptOpen, setIsNamePromptOpen] = useState(false);
+  const hasRedoButton = useWindowDimensions().width >= MIN_REDO_BUTTON_WINDOW_WIDTH;
   const { design } = present;
 
   function saveAsTemplate(name: string): void {
@@ -53,6 +58,9 @@ export function EditorActionButtons({ onDiscard }: { onDiscard: () => void }): R
     { icon: 'bookmark-outline', title: t('editor.saveAsTemplate'), onPress: () => setIsNamePromptOpen(true) },
     { icon: 'share-outline', title: t('common.shareTemplate'), onPress: shareTemplate },
   ];
+  if (!hasRedoButton && future.length > 0) {
+    items.unshift({ icon: 'arrow-redo-outline', title: t('editor.redo'), onPress: redo });
+  }
   if (hasChanges || session.isRestored) {
     items.push({
       icon: 'trash-outline',
@@ -70,12 +78,14 @@ export function EditorActionButtons({ onDiscard }: { onDiscard: () => void }): R
         isDisabled={past.length === 0}
         onPress={undo}
       />
-      <IconButton
-        icon="arrow-redo-outline"
-        label={t('editor.redo')}
-        isDisabled={future.length === 0}
-        onPress={redo}
-      />
+      {hasRedoButton && (
+        <IconButton
+          icon="arrow-redo-outline"
+          label={t('editor.redo')}
+          isDisabled={future.length === 0}
+          onPress={redo}
+        />
+      )}
       <MenuButton title={session.title} items={items} />
       <PromptSheet
         isOpen={isNamePromptOpen}

@@ -70,7 +70,7 @@ export function EditorFooter({ save, isCompact }: { save: EditorSave; isCompact:
         <Button
           label={t(save.errorMessage ? 'common.retry' : labelKey)}
           onPress={save.saveContent}
-          style={!isWordingSelected && styles.fill}
+          style={isWordingSelected ? styles.shortButton : styles.fill}
         />
       </View>
     </>
@@ -80,4 +80,5 @@ export function EditorFooter({ save, isCompact }: { save: EditorSave; isCompact:
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   fill: { flex: 1 },
+  shortButton: { maxWidth: '40%', paddingHorizontal: SPACING.lg },
 });

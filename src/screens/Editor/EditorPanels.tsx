@@ -28,13 +28,13 @@ function TabControl({ tab }: { tab: EditorTab }): ReactElement {
   return <SegmentedControl role="tab" options={options} value={tab} onChange={openTab} />;
 }
 
-function TabPanel({ tab }: { tab: EditorTab }): ReactElement {
+function TabPanel({ tab, height }: { tab: EditorTab; height: number }): ReactElement {
   const { background } = useDesign();
   switch (tab) {
     case 'details':
       return <DetailsPanel />;
     case 'wording':
-      return <WordingPanel />;
+      return <WordingPanel visibleHeight={height} />;
     case 'frame':
       return background.kind === 'image' ? (
         <FormPanel background={background} />
@@ -64,18 +64,20 @@ function OverflowNotice({ visibleTab }: { visibleTab: EditorTab | null }): React
   );
 }
 
-/** With `isCompact`, the tabs scroll away with the form to leave room for the focused field. */
-export function EditorPanels({ isCompact }: { isCompact: boolean }): ReactElement {
+/** With `isCompact`, a selected field takes the room of the tabs. */
+export function EditorPanels({ isCompact, height }: { isCompact: boolean; height: number }): ReactElement {
   const tab = useEditorState((state) => state.tab);
   const adjustedId = useEditorState(({ isAdjusting, selectedId }) => (isAdjusting ? selectedId : null));
+  const isTyping = useEditorState(
+    ({ isAdjusting, selectedId }) => !isAdjusting && selectedId !== null && isTextField(selectedId),
+  );
   const header = adjustedId ? <AdjustHeader elementId={adjustedId} /> : <TabControl tab={tab} />;
   return (
     <View style={styles.panels}>
-      {!isCompact && <View style={styles.header}>{header}</View>}
+      {!(isCompact && isTyping) && <View style={styles.header}>{header}</View>}
       <FormScrollView key={adjustedId ? 'adjust' : tab} contentContainerStyle={styles.content}>
-        {isCompact && header}
         <OverflowNotice visibleTab={adjustedId ? null : tab} />
-        {adjustedId ? <AdjustPanel elementId={adjustedId} /> : <TabPanel tab={tab} />}
+        {adjustedId ? <AdjustPanel elementId={adjustedId} /> : <TabPanel tab={tab} height={height} />}
       </FormScrollView>
     </View>
   );

@@ -18,7 +18,7 @@ import { LeaveSheet } from './LeaveSheet';
 export function EditorWorkspace(): ReactElement {
   const { t } = useTranslation();
   const { title, isRestored } = useEditor().session;
-  const { isSideBySide, isCompact, canvasSize } = useWorkspaceLayout(usePreview().scene);
+  const { isSideBySide, isCompact, canvasSize, formHeight } = useWorkspaceLayout(usePreview().scene);
   const paddingHorizontal = useSidePadding(true);
   const exit = useEditorExit();
   const save = useEditorSave(exit.endSession);
@@ -39,7 +39,7 @@ export function EditorWorkspace(): ReactElement {
         ]}
       >
         <EditorCanvas size={canvasSize} isCropped={isCompact} />
-        <EditorPanels isCompact={isCompact} />
+        <EditorPanels isCompact={isCompact} height={formHeight} />
       </View>
       <LeaveSheet exit={exit} />
       <ProgressSheet title={t('editor.batch.progress')} task={save.task} />

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { DraggableBox } from '../../../components/DraggableBox';
 import { ScenePreview } from '../../../components/ScenePreview';
@@ -29,7 +29,7 @@ function useSnapTargets(elementId: ElementId | null): Offset[] {
 }
 
 /** The certificate with its selection. A tap selects the nearest element, and a drag moves the selected one. */
-export function CanvasPage({ width }: { width: number }): ReactElement {
+export function CanvasPage({ width, isDraggable }: { width: number; isDraggable: boolean }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const design = useDesign();
@@ -48,6 +48,13 @@ export function CanvasPage({ width }: { width: number }): ReactElement {
   const scale = width / scene.width;
   const size = { width, height: scene.height * scale };
 
+  function handleTap(elementId: ElementId | null): void {
+    if (isAdjusting) return selectElement(elementId ?? selectedId);
+    if (elementId) return revealElement(elementId);
+    Keyboard.dismiss();
+    selectElement(null);
+  }
+
   const tap = Gesture.Tap()
     .runOnJS(true)
     .onStart(({ x, y }) => {
@@ -57,9 +64,7 @@ export function CanvasPage({ width }: { width: number }): ReactElement {
         { x: x / scale, y: y / scale },
         SIZES.touchTarget / 2 / scale,
       );
-      if (!elementId) return;
-      if (isAdjusting) selectElement(elementId);
-      else revealElement(elementId);
+      handleTap(elementId);
     });
 
   function finishDrag(elementId: ElementId, box: RelativeBox): void {
@@ -82,6 +87,7 @@ export function CanvasPage({ width }: { width: number }): ReactElement {
             key={selectedId}
             box={toRelativeBox(selectedBox, scene)}
             containerSize={size}
+            isDisabled={!isDraggable}
             isResizable={isAdjusting || isAssetKind(selectedId)}
             isAspectLocked={isAssetKind(selectedId)}
             snapTargets={snapTargets}

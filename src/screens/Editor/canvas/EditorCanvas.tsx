@@ -50,7 +50,7 @@ export function EditorCanvas({ size, isCropped }: EditorCanvasProps): ReactEleme
         <View testID="editor-viewport" collapsable={false} style={[styles.centered, styles.viewport, size]}>
           <Animated.View style={[styles.centered, pageSize, animatedStyle]}>
             <View style={{ transform: [{ scale: 1 / layoutScale }] }}>
-              <CanvasPage width={pageSize.width * layoutScale} />
+              <CanvasPage width={pageSize.width * layoutScale} isDraggable={!isCropped} />
             </View>
           </Animated.View>
         </View>

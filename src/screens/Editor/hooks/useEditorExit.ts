@@ -29,7 +29,7 @@ export function useEditorExit(): EditorExit {
 
   usePreventRemove(hasChanges || isAdjusting, ({ data }) => {
     if (hasEnded.current) navigation.dispatch(data.action);
-    else if (isAdjusting) store.getState().stopAdjusting();
+    else if (isAdjusting && navigation.isFocused()) store.getState().stopAdjusting();
     else setBlockedAction(data.action);
   });
 

@@ -5,7 +5,7 @@ import { useConfirmation } from '../../../components/sheets/useConfirmation';
 import { showToast } from '../../../components/ToastHost';
 import { generateId } from '../../../domain/ids';
 import { findNameProblem } from '../../../domain/recipientName';
-import { isWarning } from '../../../editing/problems';
+import { getFieldToFix, isWarning } from '../../../editing/problems';
 import { useAction } from '../../../hooks/useAction';
 import { useDisclaimer } from '../../../hooks/useDisclaimer';
 import { useLongTask, type TaskState } from '../../../hooks/useLongTask';
@@ -79,7 +79,7 @@ export function useEditorSave(onSaved: () => void): EditorSave {
       confirmLabel: t('editor.problems.saveAnyway'),
       cancelLabel: t('common.keepEditing'),
     });
-    if (!isConfirmed) store.getState().revealElement(warnings[0].fieldId);
+    if (!isConfirmed) store.getState().revealElement(getFieldToFix(warnings[0]));
     return isConfirmed;
   }
 

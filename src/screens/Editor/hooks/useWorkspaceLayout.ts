@@ -3,6 +3,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Size } from '../../../domain/geometry';
 import { useContentWidth } from '../../../hooks/useContentWidth';
+import { isLandscape } from '../../../rendering/geometry';
 import { SIZES } from '../../../theme';
 
 export interface WorkspaceLayout {
@@ -10,41 +11,41 @@ export interface WorkspaceLayout {
   /** True when the keyboard, or a short window, leaves no room for the whole page above the form. */
   isCompact: boolean;
   canvasSize: Size;
+  formHeight: number;
 }
 
 /** The title bar and the footer. */
 const BARS_HEIGHT = 132;
 const MIN_REGULAR_WINDOW_HEIGHT = 520;
 const MIN_CANVAS_HEIGHT = 56;
-/** The tabs and one field, or with the keyboard open, one field and its error. */
-const MIN_FORM_HEIGHT = { regular: 210, compact: 116 };
-const MAX_CANVAS_HEIGHT_FRACTION = 0.52;
 const SIDE_PANEL_WIDTH = 340;
+/** The form needs room for the tabs and one field. */
+const REGULAR_LIMITS = { maxCanvasFraction: 0.56, minFormHeight: 210 };
+/** The form needs room for one field and its error. */
+const COMPACT_LIMITS = { maxCanvasFraction: 0.42, minFormHeight: 116 };
 
 export function useWorkspaceLayout(page: Size): WorkspaceLayout {
-  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const contentWidth = useContentWidth(true);
-  const freeHeight = windowHeight - top - Math.max(bottom, keyboardHeight) - BARS_HEIGHT;
+  const freeHeight = windowSize.height - top - Math.max(bottom, keyboardHeight) - BARS_HEIGHT;
 
-  if (windowWidth >= SIZES.tabletWidth) {
-    const canvasSize = {
-      width: contentWidth - SIDE_PANEL_WIDTH - SIZES.gutter,
-      height: Math.max(freeHeight - SIZES.gutter, MIN_CANVAS_HEIGHT),
-    };
-    return { isSideBySide: true, isCompact: false, canvasSize };
-  }
+  // An upright tablet shows a landscape page much larger above the form than beside it.
+  const isSideBySide =
+    windowSize.width >= SIZES.tabletWidth && (isLandscape(windowSize) || !isLandscape(page));
+  const isCompact = !isSideBySide && (keyboardHeight > 0 || windowSize.height < MIN_REGULAR_WINDOW_HEIGHT);
+  const { maxCanvasFraction, minFormHeight } = isCompact ? COMPACT_LIMITS : REGULAR_LIMITS;
 
-  const isCompact = keyboardHeight > 0 || windowHeight < MIN_REGULAR_WINDOW_HEIGHT;
-  const canvasHeight = Math.min(
-    (contentWidth * page.height) / page.width,
-    freeHeight * MAX_CANVAS_HEIGHT_FRACTION,
-    freeHeight - MIN_FORM_HEIGHT[isCompact ? 'compact' : 'regular'],
-  );
+  const width = isSideBySide ? contentWidth - SIDE_PANEL_WIDTH - SIZES.gutter : contentWidth;
+  const maxHeight = isSideBySide
+    ? freeHeight - SIZES.gutter
+    : Math.min(freeHeight * maxCanvasFraction, freeHeight - minFormHeight);
+  const height = Math.max(Math.min((width * page.height) / page.width, maxHeight), MIN_CANVAS_HEIGHT);
   return {
-    isSideBySide: false,
+    isSideBySide,
     isCompact,
-    canvasSize: { width: contentWidth, height: Math.max(canvasHeight, MIN_CANVAS_HEIGHT) },
+    canvasSize: { width, height },
+    formHeight: isSideBySide ? freeHeight : freeHeight - height,
   };
 }

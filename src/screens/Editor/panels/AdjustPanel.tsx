@@ -11,7 +11,8 @@ import { toRelativeBox } from '../../../domain/geometry';
 import { overrideField, setMovedBox, setSlotAsset } from '../../../editing/elementEdits';
 import { findElementBox, isAssetKind, type ElementId } from '../../../editing/elements';
 import { useTranslation } from '../../../hooks/useTranslation';
-import { useDesign, useEditorActions, usePreview } from '../editorContext';
+import { useDesign, useEditor, useEditorActions, usePreview } from '../editorContext';
+import { DateInput } from './DateInput';
 import { TextStyleCard } from './TextStyleCard';
 
 function PositionCard({ elementId }: { elementId: ElementId }): ReactElement | null {
@@ -64,10 +65,16 @@ function AssetControls({ assetKind }: { assetKind: AssetKind }): ReactElement {
 function FieldControls({ fieldId }: { fieldId: FieldId }): ReactElement {
   const { t } = useTranslation();
   const field = usePreview().scene.fields[fieldId];
+  const isTemplate = useEditor().session.target.mode === 'editTemplate';
   const isHidden = useDesign().fieldOverrides[fieldId]?.isHidden;
   const { editDesign } = useEditorActions();
   return (
     <>
+      {fieldId === 'date' && !isTemplate && (
+        <Card>
+          <DateInput />
+        </Card>
+      )}
       {field && <TextStyleCard fieldId={fieldId} field={field} />}
       <PositionCard elementId={fieldId} />
       {fieldId !== 'name' && (

@@ -2,20 +2,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { DateField } from '../../../components/DateField';
 import { Notice } from '../../../components/Notice';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { SPACING } from '../../../theme';
-import { useEditor, useEditorActions, useEditorState } from '../editorContext';
+import { useEditor } from '../editorContext';
 import { ColumnInputs } from './ColumnInputs';
+import { DateInput } from './DateInput';
 import { FieldInput } from './FieldInput';
 import { LanguageRows } from './LanguageRows';
 
 function ValueCards(): ReactElement {
   const { t } = useTranslation();
   const { isSingleCertificate, serial, target } = useEditor().session;
-  const date = useEditorState(({ history }) => history.present.values.date);
-  const { editContent } = useEditorActions();
   return (
     <>
       <Card>
@@ -27,13 +25,7 @@ function ValueCards(): ReactElement {
           </AppText>
         )}
         <FieldInput fieldId="organization" />
-        <DateField
-          label={t('fields.date')}
-          value={date}
-          onChange={(newDate) =>
-            editContent(({ design, values }) => ({ design, values: { ...values, date: newDate } }))
-          }
-        />
+        <DateInput />
         {isSingleCertificate && (
           <View style={styles.serialRow}>
             <AppText variant="label" tone="secondary">

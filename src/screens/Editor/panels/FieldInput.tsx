@@ -18,6 +18,7 @@ interface FieldInputProps {
   /** Where the return key leads. Without it, the key closes the keyboard. */
   nextFieldId?: TextFieldId;
   isOptional?: boolean;
+  inputHeight?: number;
 }
 
 function useFieldNote(fieldId: TextFieldId, text: string): { error?: string; hint?: string } {
@@ -37,7 +38,7 @@ function useFieldNote(fieldId: TextFieldId, text: string): { error?: string; hin
   return isHidden ? { hint: t('editor.hidden') } : {};
 }
 
-export function FieldInput({ fieldId, nextFieldId, isOptional }: FieldInputProps): ReactElement {
+export function FieldInput({ fieldId, nextFieldId, isOptional, inputHeight }: FieldInputProps): ReactElement {
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
   const text = useEditorState(({ history }) => getFieldText(history.present, fieldId));
@@ -79,6 +80,7 @@ export function FieldInput({ fieldId, nextFieldId, isOptional }: FieldInputProps
       selection={requestedSelection}
       maxLength={getMaxTextLength(fieldId)}
       multiline={isBody}
+      inputHeight={inputHeight}
       autoCapitalize={isWordingField(fieldId) ? 'sentences' : 'words'}
       autoCorrect={isWordingField(fieldId)}
       onChangeText={(newText) => typeText(fieldId, newText)}

@@ -2,8 +2,9 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { PressableSurface } from '../../../components/PressableSurface';
+import { useContentWidth } from '../../../hooks/useContentWidth';
 import { useTranslation } from '../../../hooks/useTranslation';
-import { createThemedStyles, RADII, SIZES, SPACING } from '../../../theme';
+import { createThemedStyles, RADII, SPACING } from '../../../theme';
 
 interface OptionStripProps<Option> {
   label: string;
@@ -21,6 +22,13 @@ interface OptionStripProps<Option> {
 /** The selection ring and the gap inside it. */
 const RING_INSET = SPACING.xs;
 
+/** A list that cannot scroll must start at 0, or FlatList never renders the earlier items. */
+function getInitialIndex(selectedIndex: number, optionCount: number, visibleCount: number): number {
+  if (optionCount <= visibleCount) return 0;
+  const leadingCount = visibleCount > 2 ? 1 : 0;
+  return Math.max(0, selectedIndex - leadingCount);
+}
+
 /** A virtualized row of pictures to choose from, inside a Card. It opens at the chosen one. */
 export function OptionStrip<Option>({
   label,
@@ -35,8 +43,10 @@ export function OptionStrip<Option>({
   const styles = useStyles();
   const { t } = useTranslation();
   const itemWidth = optionWidth + 2 * RING_INSET;
-  const visibleCount = Math.ceil(SIZES.contentWidth / 2 / itemWidth);
-  const [initialIndex] = useState(() => Math.max(0, options.indexOf(value) - 1));
+  const visibleCount = Math.ceil(useContentWidth(true) / itemWidth);
+  const [initialIndex] = useState(() =>
+    getInitialIndex(options.indexOf(value), options.length, visibleCount),
+  );
   return (
     <View role="radiogroup" style={styles.strip}>
       <AppText variant="label" tone="secondary">
@@ -76,7 +86,8 @@ export function OptionStrip<Option>({
 
 const useStyles = createThemedStyles((colors) => ({
   strip: { gap: SPACING.xs },
-  list: { marginHorizontal: -SPACING.lg },
+  // FlatList computes offsets from I18nManager.isRTL, which stays false when the app mirrors its views.
+  list: { direction: 'ltr', marginHorizontal: -SPACING.lg },
   listContent: { paddingHorizontal: SPACING.lg - RING_INSET },
   ring: { padding: RING_INSET / 2, borderWidth: RING_INSET / 2, borderColor: 'transparent' },
   selectedRing: { borderColor: colors.accentText },

@@ -26,6 +26,7 @@ export function TextStyleCard({ fieldId, field }: { fieldId: FieldId; field: Fie
     editDesign((current) => overrideField(current, fieldId, changes), groupKey);
   }
 
+  const fontSize = design.fieldOverrides[fieldId]?.fontSize ?? field.fontSize;
   const colorOptions = listTextColors(design, field).map((color, index) => ({
     color,
     label: t('editor.option', { label: t('common.colour'), number: index + 1 }),
@@ -45,9 +46,9 @@ export function TextStyleCard({ fieldId, field }: { fieldId: FieldId; field: Fie
       />
       <StepperRow
         label={t('nudge.size')}
-        valueText={String(Math.round(field.fontSize))}
+        valueText={String(Math.round(fontSize))}
         onStep={(direction) =>
-          changeStyle({ fontSize: stepFontSize(field.fontSize, direction) }, `fontSize:${fieldId}`)
+          changeStyle({ fontSize: stepFontSize(fontSize, direction) }, `fontSize:${fieldId}`)
         }
       />
       <ChipScroller>

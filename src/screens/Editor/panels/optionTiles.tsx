@@ -17,7 +17,7 @@ import { createThemedStyles, RADII, SIZES, SPACING, TYPOGRAPHY } from '../../../
 
 export const PALETTE_TILE_SIZE = 38;
 export const EMBLEM_TILE_SIZE = 56;
-export const FONT_TILE_WIDTH = 136;
+export const FONT_TILE_WIDTH = 148;
 
 const EMBLEM_BOX = {
   x: SPACING.xs,
@@ -148,7 +148,7 @@ const useStyles = createThemedStyles((colors) => ({
   fontName: {
     alignSelf: 'stretch',
     textAlign: 'center',
-    fontSize: TYPOGRAPHY.label.fontSize,
+    fontSize: TYPOGRAPHY.body.fontSize,
     color: colors.text,
   },
 }));
