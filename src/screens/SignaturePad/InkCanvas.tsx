@@ -48,6 +48,7 @@ export function InkCanvas({ width, strokes, color, onAddStroke }: InkCanvasProps
   }
 
   const pen = Gesture.Pan()
+    .withTestId('pen')
     .runOnJS(true)
     .minDistance(0)
     .maxPointers(1)
