@@ -5,7 +5,8 @@ export interface AppLinks {
   openAppSettings(): Promise<void>;
   /**
    * Calls `listener` with the URI of each file that another app opens here, the one that launched the app
-   * included. Returns the function that unsubscribes it.
+   * included. A `file://` URI is a copy in the iOS inbox, which the listener deletes after use.
+   * Returns the function that unsubscribes it.
    */
   subscribeToIncomingFiles(listener: (uri: string) => void): () => void;
 }

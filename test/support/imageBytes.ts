@@ -1,5 +1,5 @@
 import { crc32, deflateSync } from 'node:zlib';
-import { imageSize } from 'image-size';
+import { imageDimensionsFromData } from 'image-dimensions';
 import type { Size } from '../../src/domain/geometry';
 import type { ImageFormat } from '../../src/platform/imageProcessor';
 
@@ -57,7 +57,8 @@ export function buildImageBytes(format: ImageFormat, size: Size, variant: number
 }
 
 /** Reads the header of an image file. Throws if `bytes` is not an image. */
-export function readImageInfo(bytes: Uint8Array): Size & { format: string | undefined } {
-  const { type, width, height } = imageSize(bytes);
-  return { format: type, width, height };
+export function readImageInfo(bytes: Uint8Array): Size & { format: string } {
+  const header = imageDimensionsFromData(bytes);
+  if (!header) throw new Error('bytes must start with an image header');
+  return { format: header.type === 'jpeg' ? 'jpg' : header.type, width: header.width, height: header.height };
 }
