@@ -80,29 +80,37 @@ function buildLayerMarkup(
   }
 }
 
-function buildSceneMarkup(scene: Scene, context: DocumentContext): string {
-  const { width, height, paperColor } = scene;
+function buildLayersMarkup(layers: SceneLayer[], scene: Scene, context: DocumentContext): string {
+  return layers.map((layer) => buildLayerMarkup(layer, scene, context)).join('');
+}
+
+function buildBackdropMarkup(scene: Scene, context: DocumentContext): string {
+  const { width, height, backdropLayers } = scene;
   const { definitions } = context;
   const dataUri = context.resources.backdropDataUri;
-  const buildLayersMarkup = (layers: SceneLayer[]): string =>
-    layers.map((layer) => buildLayerMarkup(layer, scene, context)).join('');
+  if (dataUri) {
+    return buildImageMarkup(
+      { key: 'backdrop', dataUri, width, height },
+      { x: 0, y: 0, width, height },
+      definitions,
+    );
+  }
+  // The scenes of one design share their `backdropLayers` array, so an ornate frame is written once.
+  const backdropId = definitions.getOrAddId(backdropLayers, (id) =>
+    buildElement('g', { id }, buildLayersMarkup(backdropLayers, scene, context)),
+  );
+  return buildElement('use', { href: `#${backdropId}` });
+}
 
+function buildSceneMarkup(scene: Scene, context: DocumentContext): string {
+  const { width, height, paperColor } = scene;
   const paper = paperColor ? buildElement('rect', { width, height, fill: paperColor }) : '';
-  const backdrop = dataUri
-    ? buildImageMarkup(
-        { key: 'backdrop', dataUri, width, height },
-        { x: 0, y: 0, width, height },
-        definitions,
-      )
-    : buildLayersMarkup(scene.backdropLayers);
-  const clipId = definitions.getOrAddId(`clip ${width} ${height}`, (id) =>
+  const backdrop = buildBackdropMarkup(scene, context);
+  const content = buildLayersMarkup(scene.contentLayers, scene, context);
+  const clipId = context.definitions.getOrAddId(`clip ${width} ${height}`, (id) =>
     buildElement('clipPath', { id }, buildElement('rect', { width, height })),
   );
-  return buildElement(
-    'g',
-    { 'clip-path': `url(#${clipId})` },
-    paper + backdrop + buildLayersMarkup(scene.contentLayers),
-  );
+  return buildElement('g', { 'clip-path': `url(#${clipId})` }, paper + backdrop + content);
 }
 
 function buildPageMarkup({ width, height, language }: Scene, svgContent: string): string {

@@ -1,22 +1,25 @@
-/** The gradients, images and clip paths of a document. Each is written once, and every page refers to it by id. */
+/** An object is compared by identity. */
+type DefinitionKey = string | object;
+
+/** The gradients, images, backdrops and clip paths of a document. Each is written once and referenced by id. */
 export interface SvgDefinitions {
   /** Returns the id for `key`, and calls `buildDefinition` the first time that `key` is seen. */
-  getOrAddId(key: string, buildDefinition: (id: string) => string): string;
+  getOrAddId(key: DefinitionKey, buildDefinition: (id: string) => string): string;
   getMarkup(): string;
 }
 
 export function createSvgDefinitions(): SvgDefinitions {
-  const idsByKey = new Map<string, string>();
-  let markup = '';
+  const idsByKey = new Map<DefinitionKey, string>();
+  const definitions: string[] = [];
   return {
-    getOrAddId(key: string, buildDefinition: (id: string) => string): string {
+    getOrAddId(key: DefinitionKey, buildDefinition: (id: string) => string): string {
       const existingId = idsByKey.get(key);
       if (existingId) return existingId;
       const id = `definition${idsByKey.size}`;
       idsByKey.set(key, id);
-      markup += buildDefinition(id);
+      definitions.push(buildDefinition(id));
       return id;
     },
-    getMarkup: (): string => `<defs>${markup}</defs>`,
+    getMarkup: (): string => `<defs>${definitions.join('')}</defs>`,
   };
 }
