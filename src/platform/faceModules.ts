@@ -30,7 +30,25 @@ const FACE_MODULES: Record<BundledFaceId, () => number> = {
     require('@expo-google-fonts/noto-sans-devanagari/700Bold/NotoSansDevanagari_700Bold.ttf'),
 };
 
+const LATIN_SUBSET_MODULES: Partial<Record<BundledFaceId, () => number>> = {
+  cormorant: () => require('../../assets/fonts/cormorant.latin.ttf'),
+  cormorantBold: () => require('../../assets/fonts/cormorantBold.latin.ttf'),
+  garamond: () => require('../../assets/fonts/garamond.latin.ttf'),
+  garamondItalic: () => require('../../assets/fonts/garamondItalic.latin.ttf'),
+  garamondBold: () => require('../../assets/fonts/garamondBold.latin.ttf'),
+  greatVibes: () => require('../../assets/fonts/greatVibes.latin.ttf'),
+  montserrat: () => require('../../assets/fonts/montserrat.latin.ttf'),
+  montserratBold: () => require('../../assets/fonts/montserratBold.latin.ttf'),
+  nunito: () => require('../../assets/fonts/nunito.latin.ttf'),
+  nunitoBold: () => require('../../assets/fonts/nunitoBold.latin.ttf'),
+};
+
 /** Returns the asset module id of the font file, for expo-font and `AssetReader`. */
 export function getFaceModuleId(faceId: BundledFaceId): number {
   return FACE_MODULES[faceId]();
+}
+
+/** Returns the asset module id of the Latin subset of a face, or of its full file if it has no subset. */
+export function getLatinFaceModuleId(faceId: BundledFaceId): number {
+  return (LATIN_SUBSET_MODULES[faceId] ?? FACE_MODULES[faceId])();
 }

@@ -1,8 +1,11 @@
 import type { Scene } from './scene';
 import { isSystemFace, type BundledFaceId } from './text/faces';
+import { isInLatinSubset } from './text/latinSubset';
 
 export interface SceneResources {
   faceIds: BundledFaceId[];
+  /** The faces of `faceIds` whose Latin subset covers all of their text. */
+  latinFaceIds: BundledFaceId[];
   imagePaths: string[];
 }
 
@@ -17,6 +20,7 @@ export function listSceneResources(
   { hasSharedBackdrop }: ResourceOptions = {},
 ): SceneResources {
   const faceIds = new Set<BundledFaceId>();
+  const nonLatinFaceIds = new Set<BundledFaceId>();
   const imagePaths = new Set<string>();
   const layers = scenes.flatMap(({ backdropLayers, contentLayers }) =>
     hasSharedBackdrop ? contentLayers : [...backdropLayers, ...contentLayers],
@@ -24,9 +28,15 @@ export function listSceneResources(
   for (const layer of layers) {
     if (layer.kind === 'image') imagePaths.add(layer.image.path);
     if (layer.kind !== 'text') continue;
-    for (const { faceId } of layer.lines) {
-      if (!isSystemFace(faceId)) faceIds.add(faceId);
+    for (const { faceId, text } of layer.lines) {
+      if (isSystemFace(faceId)) continue;
+      faceIds.add(faceId);
+      if (!isInLatinSubset(text)) nonLatinFaceIds.add(faceId);
     }
   }
-  return { faceIds: [...faceIds], imagePaths: [...imagePaths] };
+  return {
+    faceIds: [...faceIds],
+    latinFaceIds: [...faceIds].filter((faceId) => !nonLatinFaceIds.has(faceId)),
+    imagePaths: [...imagePaths],
+  };
 }

@@ -33,8 +33,15 @@ describe('listSceneResources', () => {
   test('lists each bundled face and image once', () => {
     expect(listSceneResources([SCENE, SCENE])).toEqual({
       faceIds: ['lora'],
+      latinFaceIds: ['lora'],
       imagePaths: ['images/form.png', 'images/logo.png'],
     });
+  });
+
+  test('requires the full face if any scene has text outside the Latin subset', () => {
+    const cyrillicScene = buildScene({ contentLayers: [buildNameLayer({ text: 'Волкова' })] });
+
+    expect(listSceneResources([SCENE, cyrillicScene]).latinFaceIds).toEqual([]);
   });
 
   test('omits the images of a shared backdrop', () => {

@@ -1,5 +1,5 @@
-import { getFaceFilePath } from '../../../scripts/faceFiles';
-import { getFaceModuleId } from '../../../src/platform/faceModules';
+import { getFaceFilePath, getLatinFaceFilePath } from '../../../scripts/faceFiles';
+import { getFaceModuleId, getLatinFaceModuleId } from '../../../src/platform/faceModules';
 import { decodeCodePointTable, encodeCodePointTable } from '../../../src/rendering/text/codePointTable';
 import { BUNDLED_FACE_IDS } from '../../../src/rendering/text/faces';
 import { findMissingCharacters, measureText } from '../../../src/rendering/text/measureText';
@@ -55,4 +55,8 @@ test('decodeCodePointTable numbers the entries of a run from its first code poin
 test('the app bundles the font files that the metrics are generated from', () => {
   // In this Jest project the module id of an asset is its file path.
   expect(BUNDLED_FACE_IDS.map(getFaceModuleId)).toEqual(BUNDLED_FACE_IDS.map(getFaceFilePath));
+});
+
+test('the app bundles every generated Latin subset', () => {
+  expect(BUNDLED_FACE_IDS.map(getLatinFaceModuleId)).toEqual(BUNDLED_FACE_IDS.map(getLatinFaceFilePath));
 });
