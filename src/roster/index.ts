@@ -4,7 +4,8 @@ export { listEncodingPreviews, type EncodingPreview, type RosterEncoding } from 
 export { listDataRows } from './grid';
 export { findHeaderRowNumber, HEADER_SEARCH_ROW_COUNT } from './headerRow';
 export { applyFieldMap, suggestRosterMapping } from './mapping';
-export { buildRosterTable, checkRosterSize, readRosterContent, readRosterTable } from './readRoster';
+export { buildRosterTable, readRosterContent, readRosterTable } from './readRoster';
+export { checkRosterSize } from './rosterSize';
 export { applyRowFixes, buildFixedRow, buildNoPhoneFixes, buildRemovalFixes } from './rowFixes';
 export * from './types';
 export { getRowName, validateRoster, validateRow } from './validateRoster';

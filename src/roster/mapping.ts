@@ -62,6 +62,8 @@ export function applyFieldMap(table: RosterGrid, fieldMap: FieldMap): RosterMapp
     table,
     findHeaderRowNumber(table) ?? findStoredHeaderRowNumber(table, fieldMap),
   );
+  // Without headers, columns are matched by letter, which holds only for a table of the same width.
+  if (mapping.headerRowNumber === null && mapping.columns.length !== fieldMap.columns.length) return mapping;
   const headers = mapping.columns.map(({ header }) => header);
   const keys = headers.map(getHeaderKey);
   const matchedIndexes = new Set<number>();

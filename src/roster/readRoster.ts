@@ -1,10 +1,11 @@
 import { AppError } from '../domain/errors';
-import { BYTES_PER_MEGABYTE, MAX_ROSTER_MEGABYTES } from '../domain/limits';
 import { decodeText, REPLACEMENT_CHARACTER } from './encodings';
 import { listDataRows } from './grid';
 import { findHeaderRowNumber } from './headerRow';
+import { inflateWorkbook } from './inflateWorkbook';
 import { readDelimitedText } from './readDelimitedText';
 import { readWorkbook } from './readWorkbook';
+import { checkRosterSize } from './rosterSize';
 import type {
   ReadOptions,
   RosterContent,
@@ -15,11 +16,10 @@ import type {
   TableOptions,
 } from './types';
 
-/** ZIP (xlsx, ods, numbers) and Compound File (xls, and any workbook with a password). */
-const WORKBOOK_SIGNATURES = [
-  [0x50, 0x4b, 0x03, 0x04],
-  [0xd0, 0xcf, 0x11, 0xe0],
-];
+/** XLSX, ODS and Numbers. */
+const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+/** XLS, and XLSX with a password. */
+const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 /** School and membership systems export HTML or XML under an .xls name. */
 const MARKUP_START = /^\s*<(?:\?xml|!doctype|html|table)/i;
 /** Control characters, or the start of a PDF, RTF or JSON file. */
@@ -29,16 +29,8 @@ const FILE_MARKS = /^\ufeff|\u001a$/g;
 
 const MAX_COVER_ROW_COUNT = 5;
 
-/** Throws `rosterTooLarge` if `byteCount` is over the limit. */
-export function checkRosterSize(byteCount: number): void {
-  if (byteCount <= MAX_ROSTER_MEGABYTES * BYTES_PER_MEGABYTE) return;
-  throw new AppError(
-    'rosterTooLarge',
-    `A roster may have ${MAX_ROSTER_MEGABYTES} MB, received ${byteCount} bytes`,
-    {
-      values: { limit: MAX_ROSTER_MEGABYTES },
-    },
-  );
+function hasSignature(bytes: Uint8Array, signature: number[]): boolean {
+  return signature.every((byte, index) => bytes[index] === byte);
 }
 
 function hasDataRows(grid: RosterGrid): boolean {
@@ -50,10 +42,8 @@ function readWorkbookContent(data: Uint8Array | string): RosterContent {
 }
 
 function readFileContent(fileName: string, bytes: Uint8Array, encoding?: string): RosterContent {
-  const isWorkbook = WORKBOOK_SIGNATURES.some((signature) =>
-    signature.every((byte, index) => bytes[index] === byte),
-  );
-  if (isWorkbook) return readWorkbookContent(bytes);
+  if (hasSignature(bytes, ZIP_SIGNATURE)) return readWorkbookContent(inflateWorkbook(bytes));
+  if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) return readWorkbookContent(bytes);
   const text = decodeText(bytes, encoding);
   if (OTHER_FORMAT.test(text))
     throw new AppError('unreadable', `"${fileName}" is neither a workbook nor a text table`);

@@ -63,8 +63,7 @@ function readGrid(sheet: WorkSheet, isDate1904: boolean): RosterGrid {
 
 /** Returns the visible sheets of a binary workbook, or of an HTML or XML one that is decoded already. */
 export function readWorkbook(data: Uint8Array | string): RosterSheet[] {
-  const { SheetNames, Sheets, Workbook, bookType } = parseWorkbook(data);
-  if (!bookType) throw new AppError('unreadable', 'The data has no workbook format that SheetJS recognizes');
+  const { SheetNames, Sheets, Workbook } = parseWorkbook(data);
   const isDate1904 = Boolean(Workbook?.WBProps?.date1904);
   return SheetNames.filter((_, index) => !Workbook?.Sheets?.[index]?.Hidden).map((name) => {
     // SheetJS omits a sheet that it fails to parse, and reports no error.

@@ -1,6 +1,7 @@
 import { AppError } from '../domain/errors';
-import { generateId } from '../domain/ids';
+import { joinUri } from '../platform/fileUris';
 import { checkRosterSize, type RosterFile } from '../roster';
+import { runInScratchDirectory } from './outputFiles';
 import type { ServiceContext } from './serviceContext';
 
 /** Resolves to null on cancellation. The size limit is checked before the file is copied or read. */
@@ -12,15 +13,16 @@ export async function pickRosterFile({
   if (!pickedDocument) return null;
   const { uri, name, size } = pickedDocument;
   checkRosterSize(size ?? 0);
-  const cacheUri = fileStore.getCacheUri(`rosters/${generateId()}`);
   try {
-    await fileStore.copyFile(uri, cacheUri);
-    checkRosterSize(fileStore.getFileSize(cacheUri));
-    return { kind: 'file', fileName: name, bytes: await fileStore.readBytes(cacheUri) };
+    const bytes = await runInScratchDirectory(fileStore, async (directoryUri) => {
+      const copyUri = joinUri(directoryUri, 'roster');
+      await fileStore.copyFile(uri, copyUri);
+      checkRosterSize(fileStore.getFileSize(copyUri));
+      return fileStore.readBytes(copyUri);
+    });
+    return { kind: 'file', fileName: name, bytes };
   } catch (cause) {
     if (cause instanceof AppError) throw cause;
     throw new AppError('unreadable', `The document at ${uri} cannot be read`, { cause });
-  } finally {
-    fileStore.deleteFile(cacheUri);
   }
 }

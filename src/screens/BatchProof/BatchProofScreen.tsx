@@ -8,6 +8,7 @@ import { getBatch } from '../../db/batchRepository';
 import { useAction } from '../../hooks/useAction';
 import { useBatchDesign } from '../../hooks/useBatchDesign';
 import { useBatchGeneration } from '../../hooks/useBatchGeneration';
+import { useDisclaimer } from '../../hooks/useDisclaimer';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/routes';
@@ -19,6 +20,7 @@ export function BatchProofScreen({ navigation, route }: ScreenProps<'BatchProof'
   const { database } = useServiceContext();
   const { t, describeError } = useTranslation();
   const requestConfirmation = useConfirmation();
+  const showDisclaimerOnce = useDisclaimer();
   const generation = useBatchGeneration(batchId);
   const { report, error, startCheck, stopCheck } = useProofCheck(batchId);
 
@@ -38,6 +40,7 @@ export function BatchProofScreen({ navigation, route }: ScreenProps<'BatchProof'
 
   const generate = useAction(async () => {
     if (!(await confirmFlags())) return;
+    await showDisclaimerOnce();
     stopCheck();
     await generation.run();
     if (getBatch(database, batchId).status !== 'draft') {
