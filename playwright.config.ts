@@ -9,13 +9,13 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  globalSetup: './e2e/support/warmBundle.ts',
+  globalSetup: './e2e/support/bundleSnapshot.ts',
   use: {
     baseURL: SERVER_URL,
     viewport: DEVICES.phone.viewport,
     hasTouch: true,
     locale: 'en-GB',
-    // Compressing the bundle takes longer than sending it over loopback.
+    // Compressing the fonts takes longer than sending them over loopback.
     extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',

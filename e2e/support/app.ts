@@ -1,5 +1,6 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 import type { Switches } from '../../dev/switches';
+import { routeToBundleSnapshot } from './bundleSnapshot';
 import { setSafeAreaInsets } from './devices';
 import { PAGE_URL } from './server';
 
@@ -29,6 +30,7 @@ async function launchApp(page: Page, navigate: () => Promise<unknown>): Promise<
 /** Opens the preview and waits for its first screen. Each test starts as a fresh install. */
 export async function openApp(page: Page, switches: Partial<Switches> = {}): Promise<void> {
   const query = new URLSearchParams(Object.entries(switches).map(([name, value]) => [name, String(value)]));
+  await routeToBundleSnapshot(page);
   await setSafeAreaInsets(page, 'phone');
   await launchApp(page, () => page.goto(`${PAGE_URL}?${query}`));
 }
