@@ -1,5 +1,5 @@
 import { insertDesign } from '../../src/db/designRepository';
-import { DESIGN_IMAGE_PATHS_QUERY, listReferencedImagePaths } from '../../src/db/imageReferenceRepository';
+import { buildDesignImagesQuery, listReferencedImagePaths } from '../../src/db/imageReferenceRepository';
 import { insertRow } from '../../src/db/rows';
 import { ASSET_KINDS } from '../../src/domain/assets';
 import { saveAsset } from '../../src/services/assetLibrary';
@@ -135,7 +135,7 @@ describe('listReferencedImagePaths', () => {
 
   test('reads designs through the index, without a call of json_extract', () => {
     const opcodes = context.database
-      .selectRows<{ opcode: string }>(`EXPLAIN ${DESIGN_IMAGE_PATHS_QUERY}`)
+      .selectRows<{ opcode: string }>(`EXPLAIN ${buildDesignImagesQuery('main')}`)
       .map(({ opcode }) => opcode);
 
     expect(opcodes).not.toContain('Function');
