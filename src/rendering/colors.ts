@@ -1,3 +1,5 @@
+import { formatColor } from '../domain/formatColor';
+
 const HEX_COLOR = /^#[\dA-F]{6}$/i;
 
 /** Returns the red, green and blue channels, from 0 to 255. */
@@ -11,8 +13,9 @@ export function parseColor(color: string): number[] {
 /** Returns the colour of `overlay` drawn over `base` at `opacity`. */
 export function mixColors(base: string, overlay: string, opacity: number): string {
   const overlayChannels = parseColor(overlay);
-  const digits = parseColor(base)
-    .map((channel, index) => Math.round(channel + (overlayChannels[index] - channel) * opacity))
-    .map((channel) => channel.toString(16).padStart(2, '0'));
-  return `#${digits.join('').toUpperCase()}`;
+  return formatColor(
+    parseColor(base).map((channel, index) =>
+      Math.round(channel + (overlayChannels[index] - channel) * opacity),
+    ),
+  );
 }
