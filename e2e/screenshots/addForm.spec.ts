@@ -24,9 +24,9 @@ test('Add my form', async ({ page }) => {
   await saveScreenshot(page, 'add-form-oversized');
 
   await chooseFormPhoto(page);
-  await startDrag(page, page.getByTestId('resize-handle-top-left'), 37, 35);
+  await startDrag(page, page.getByTestId('resize-handle-top-left'), 32, 29);
   await page.mouse.up();
-  await startDrag(page, page.getByTestId('resize-handle-bottom-right'), -39, -38);
+  await startDrag(page, page.getByTestId('resize-handle-bottom-right'), -34, -33);
   await page.mouse.up();
   await saveScreenshotVariants(page, 'add-form-crop');
   await getButton(page, 'Rotate').click();

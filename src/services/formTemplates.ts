@@ -2,7 +2,8 @@ import { BUILT_IN_TEMPLATES, createTemplateDesign } from '../catalog';
 import type { Database } from '../db/database';
 import type { StoredImage } from '../domain/assets';
 import type { CertificateDesign, Mask } from '../domain/design';
-import { FIELD_IDS, type Paper } from '../domain/designOptions';
+import type { Paper } from '../domain/designOptions';
+import { FORM_FIELD_OVERRIDES, FORM_SLOTS } from '../domain/formLayout';
 import type { ImageCrop } from '../domain/imageCrop';
 import type { LanguageTag } from '../domain/languages';
 import { MAX_FORM_EDGE_LENGTH } from '../domain/limits';
@@ -20,13 +21,6 @@ export interface FormInput {
   paper: Paper;
 }
 
-/** The fields that a paper form leaves blank, where it usually has their lines. */
-const BLANK_FIELD_OVERRIDES: CertificateDesign['fieldOverrides'] = {
-  name: { box: { x: 0.2, y: 0.41, width: 0.6, height: 0.13 } },
-  date: { box: { x: 0.14, y: 0.74, width: 0.25, height: 0.05 } },
-  serial: { box: { x: 0.38, y: 0.84, width: 0.24, height: 0.035 } },
-};
-
 /** Stores the rotated and cropped part of `source` as a new image. */
 export function cropFormImage(
   context: ImageContext,
@@ -37,7 +31,7 @@ export function cropFormImage(
   return storeImage(context, sourceUri, { rotation, crop: box, maxEdgeLength: MAX_FORM_EDGE_LENGTH });
 }
 
-/** A form prints its own wording, so the other fields start hidden. The title still names it in the log. */
+/** The title is hidden, but still names the certificates in the log. */
 function createFormDesign({ name, image, masks, language, paper }: FormInput): CertificateDesign {
   const baseDesign = createTemplateDesign(BUILT_IN_TEMPLATES[0], language, paper);
   return {
@@ -47,9 +41,8 @@ function createFormDesign({ name, image, masks, language, paper }: FormInput): C
     typePairingId: 'classic',
     background: { kind: 'image', image, masks },
     wording: { ...baseDesign.wording, title: normalizeLine(name), subtitle: '' },
-    fieldOverrides: Object.fromEntries(
-      FIELD_IDS.map((fieldId) => [fieldId, BLANK_FIELD_OVERRIDES[fieldId] ?? { isHidden: true }]),
-    ),
+    fieldOverrides: FORM_FIELD_OVERRIDES,
+    slots: FORM_SLOTS,
   };
 }
 

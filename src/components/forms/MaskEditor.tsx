@@ -4,16 +4,13 @@ import type { StoredImage } from '../../domain/assets';
 import { moveBox } from '../../domain/boxEditing';
 import type { Mask } from '../../domain/design';
 import { containInBox, type RelativeBox } from '../../domain/geometry';
-import { MAX_MASK_COUNT } from '../../domain/limits';
 import { useContentWidth } from '../../hooks/useContentWidth';
-import { useTranslation } from '../../hooks/useTranslation';
 import { SPACING } from '../../theme';
-import { Button } from '../Button';
 import { Card } from '../Card';
-import { Chip, ChipGroup } from '../Chip';
 import { NudgePad } from '../NudgePad';
 import { MaskCanvas } from './MaskCanvas';
 import { MaskColorControls } from './MaskColorControls';
+import { MaskToolbar } from './MaskToolbar';
 import { usePaperSampler } from './usePaperSampler';
 
 interface MaskEditorProps {
@@ -30,7 +27,6 @@ const NEW_MASK_OFFSETS = [0, 0.26, -0.26, 0.13, -0.13];
 
 /** Covers areas of a form image with rectangles in the colour of its paper. Put it in a scroll view. */
 export function MaskEditor({ image, masks, onChange }: MaskEditorProps): ReactElement {
-  const { t } = useTranslation();
   const getPaperColor = usePaperSampler(image.path);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const [availableWidth, setAvailableWidth] = useState(useContentWidth());
@@ -74,17 +70,13 @@ export function MaskEditor({ image, masks, onChange }: MaskEditorProps): ReactEl
         onSelect={setSelectedIndex}
         onMoveSelected={moveSelectedMask}
       />
-      <ChipGroup>
-        {masks.length < MAX_MASK_COUNT && <Chip icon="add" label={t('masks.add')} onPress={addMask} />}
-        {masks.map((_, index) => (
-          <Chip
-            key={index}
-            label={t('masks.itemLabel', { number: index + 1 })}
-            isSelected={index === selectedIndex}
-            onPress={() => setSelectedIndex(index)}
-          />
-        ))}
-      </ChipGroup>
+      <MaskToolbar
+        maskCount={masks.length}
+        selectedIndex={selectedIndex}
+        onSelect={setSelectedIndex}
+        onAdd={addMask}
+        onRemoveSelected={removeSelectedMask}
+      />
       {selectedMask && (
         <Card style={styles.controls}>
           <NudgePad box={selectedMask.box} onChange={moveSelectedMask} />
@@ -92,12 +84,6 @@ export function MaskEditor({ image, masks, onChange }: MaskEditorProps): ReactEl
             color={selectedMask.color}
             paperColor={getPaperColor(selectedMask.box)}
             onChange={(color) => updateSelectedMask((mask) => ({ ...mask, color }))}
-          />
-          <Button
-            variant="plain"
-            icon="trash-outline"
-            label={t('common.remove')}
-            onPress={removeSelectedMask}
           />
         </Card>
       )}

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { MaskEditor } from '../../components/forms/MaskEditor';
 import { ScrollLayout } from '../../components/layouts/ScrollLayout';
+import { Notice } from '../../components/Notice';
 import { PromptSheet } from '../../components/sheets/PromptSheet';
 import type { StoredImage } from '../../domain/assets';
 import type { Mask } from '../../domain/design';
@@ -27,10 +27,8 @@ export function MaskStep({ image, masks, onChange, onSave, onBack }: MaskStepPro
       onBack={onBack}
       footer={<Button label={t('common.continue')} onPress={() => setIsNaming(true)} />}
     >
-      <AppText variant="detail" tone="secondary">
-        {t('forms.coverHint')}
-      </AppText>
       <MaskEditor image={image} masks={masks} onChange={onChange} />
+      {masks.length === 0 && <Notice tone="info" message={t('forms.coverHint')} />}
       <PromptSheet
         isOpen={isNaming}
         title={t('forms.nameTitle')}

@@ -5,9 +5,9 @@ import { Button } from '../../components/Button';
 import { CheckboxRow } from '../../components/ChoiceRows';
 import { ImageOriginRows } from '../../components/ImageOriginRows';
 import { ScrollLayout } from '../../components/layouts/ScrollLayout';
-import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { AppError } from '../../domain/errors';
 import { MAX_ASSET_EDGE_LENGTH } from '../../domain/limits';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -30,11 +30,14 @@ export function SealMakerScreen({ route, navigation }: ScreenProps<'SealMaker'>)
   const [draft, setDraft] = useState(initialDraft);
   const [authorizedConfirmed, setAuthorizedConfirmed] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  // A save without the authorization moves its checkbox, which may be scrolled away, above the button.
+  const [isAuthorizationPinned, setIsAuthorizationPinned] = useState(false);
   const allowLeaving = useLeaveGuard(hasNewContent(draft, initialDraft), t('sealMaker.discardMessage'));
   const artwork = getDraftArtwork(draft);
 
   function updateDraft(changes: Partial<SealDraft>): void {
     setDraft((current) => ({ ...current, ...changes }));
+    setIsAuthorizationPinned(false);
     setErrorMessage(null);
   }
 
@@ -53,7 +56,10 @@ export function SealMakerScreen({ route, navigation }: ScreenProps<'SealMaker'>)
       allowLeaving();
       navigation.goBack();
     },
-    (error) => setErrorMessage(describeError(error)),
+    (error) => {
+      setErrorMessage(describeError(error));
+      setIsAuthorizationPinned(error instanceof AppError && error.code === 'sealNotAuthorized');
+    },
   );
 
   const tabs = [
@@ -61,13 +67,27 @@ export function SealMakerScreen({ route, navigation }: ScreenProps<'SealMaker'>)
     { value: 'square', label: t('sealMaker.square') },
     { value: 'upload', label: t('assets.upload') },
   ] as const;
+  const authorizationRow = (
+    <RowGroup>
+      <CheckboxRow
+        title={t('sealMaker.authorization')}
+        isChecked={authorizedConfirmed}
+        onChange={changeAuthorization}
+      />
+    </RowGroup>
+  );
   return (
     <ScrollLayout
       title={t(replacedAssetId ? 'sealMaker.replaceTitle' : 'sealMaker.title')}
       pinned={<SealPreview artwork={artwork} />}
       footer={
         <>
-          {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
+          {isAuthorizationPinned && authorizationRow}
+          {errorMessage !== null && (
+            <AppText role="alert" aria-live="polite" variant="detail" tone="danger" isCentered>
+              {errorMessage}
+            </AppText>
+          )}
           <Button label={t('sealMaker.save')} isDisabled={!artwork} onPress={save.run} />
         </>
       }
@@ -91,13 +111,7 @@ export function SealMakerScreen({ route, navigation }: ScreenProps<'SealMaker'>)
       ) : (
         <SealFields draft={draft} onChange={updateDraft} />
       )}
-      <RowGroup>
-        <CheckboxRow
-          title={t('sealMaker.authorization')}
-          isChecked={authorizedConfirmed}
-          onChange={changeAuthorization}
-        />
-      </RowGroup>
+      {!isAuthorizationPinned && authorizationRow}
     </ScrollLayout>
   );
 }
