@@ -63,7 +63,7 @@ export async function loadBrowserAdapters(): Promise<PlatformAdapters> {
     billing: createFakeBilling(switchStore, switchedClock),
     cipher: deviceCipher,
     clock: switchedClock,
-    datePicker: { Calendar: BrowserCalendar },
+    datePicker: { Calendar: BrowserCalendar, isDialog: false },
     directoryPicker: { pickDirectory: async () => createDownloadDirectory(fileStore) },
     display: { keepScreenAwake: () => doNothing, allowLandscape: () => doNothing },
     documentPicker: { pickDocument: () => chooseFile(fileStore, '') },

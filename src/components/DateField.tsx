@@ -5,8 +5,10 @@ import { useServiceContext } from '../hooks/useServiceContext';
 import { useTranslation } from '../hooks/useTranslation';
 import { SPACING, useColors } from '../theme';
 import { AppText } from './AppText';
+import { Button } from './Button';
 import { Icon } from './Icon';
 import { PressableSurface } from './PressableSurface';
+import { Sheet } from './sheets/Sheet';
 import { FieldFrame, useFieldBoxStyle } from './TextField';
 
 interface DateFieldProps {
@@ -15,42 +17,54 @@ interface DateFieldProps {
   onChange: (date: CalendarDate) => void;
 }
 
-/** Needs the full width of a form, because the iOS calendar opens inline below the field. */
 export function DateField({ label, value, onChange }: DateFieldProps): ReactElement {
-  const { Calendar } = useServiceContext().datePicker;
-  const { language, formatDate } = useTranslation();
+  const { Calendar, isDialog } = useServiceContext().datePicker;
+  const { t, language, formatDate } = useTranslation();
   const colors = useColors();
   const boxStyle = useFieldBoxStyle();
   const [isOpen, setIsOpen] = useState(false);
   const dateText = formatDate(parseCalendarDate(value), 'long');
 
-  function toggleCalendar(): void {
+  function openCalendar(): void {
     Keyboard.dismiss();
-    setIsOpen(!isOpen);
+    setIsOpen(true);
   }
+
+  function closeCalendar(): void {
+    setIsOpen(false);
+  }
+
+  const calendar = (
+    <Calendar
+      value={value}
+      language={language}
+      colorScheme={colors.isDark ? 'dark' : 'light'}
+      accentColor={colors.accentText}
+      onChange={onChange}
+      onClose={closeCalendar}
+    />
+  );
 
   return (
     <FieldFrame label={label}>
       <PressableSurface
         aria-label={label}
         aria-valuetext={dateText}
-        aria-expanded={isOpen}
-        onPress={toggleCalendar}
-        style={[boxStyle, styles.control, isOpen && { borderColor: colors.accentText }]}
+        onPress={openCalendar}
+        style={[boxStyle, styles.control]}
       >
         <AppText style={styles.text}>{dateText}</AppText>
-        <Icon name="calendar-outline" size={20} tone={isOpen ? 'accent' : 'secondary'} />
+        <Icon name="calendar-outline" size={20} tone="accent" />
       </PressableSurface>
-      {isOpen && (
-        <Calendar
-          value={value}
-          language={language}
-          colorScheme={colors.isDark ? 'dark' : 'light'}
-          accentColor={colors.accentText}
-          onChange={onChange}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
+      {isOpen && isDialog && calendar}
+      <Sheet
+        isOpen={isOpen && !isDialog}
+        title={label}
+        onClose={closeCalendar}
+        footer={<Button label={t('common.done')} onPress={closeCalendar} />}
+      >
+        {calendar}
+      </Sheet>
     </FieldFrame>
   );
 }

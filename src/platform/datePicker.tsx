@@ -17,6 +17,8 @@ export interface CalendarProps {
 export interface DatePicker {
   /** Shows the system calendar while it is mounted. */
   Calendar: ComponentType<CalendarProps>;
+  /** Whether `Calendar` opens its own dialog. If not, it is a view that the caller has to present. */
+  isDialog: boolean;
 }
 
 function InlineCalendar({ value, language, colorScheme, accentColor, onChange }: CalendarProps): ReactNode {
@@ -28,6 +30,7 @@ function InlineCalendar({ value, language, colorScheme, accentColor, onChange }:
       locale={language}
       themeVariant={colorScheme}
       accentColor={accentColor}
+      style={{ alignSelf: 'center' }}
       onValueChange={(event, date) => onChange(toCalendarDate(date))}
     />
   );
@@ -56,6 +59,7 @@ function DialogCalendar({ value, onChange, onClose }: CalendarProps): ReactNode 
   return null;
 }
 
-export const deviceDatePicker: DatePicker = {
-  Calendar: Platform.OS === 'ios' ? InlineCalendar : DialogCalendar,
-};
+export const deviceDatePicker: DatePicker =
+  Platform.OS === 'ios'
+    ? { Calendar: InlineCalendar, isDialog: false }
+    : { Calendar: DialogCalendar, isDialog: true };

@@ -99,10 +99,18 @@ export function createFakeHaptics(): FakeHaptics {
   };
 }
 
-/** The calendar is a text input with the test id `calendar` that takes a `YYYY-MM-DD` date. */
+/** The calendar is a text input with the test id `calendar`. It takes a `YYYY-MM-DD` date and then closes. */
 export function createFakeDatePicker(): DatePicker {
   return {
-    Calendar: ({ value, onChange }) =>
-      createElement('TextInput', { testID: 'calendar', value, onChangeText: onChange }),
+    isDialog: true,
+    Calendar: ({ value, onChange, onClose }) =>
+      createElement('TextInput', {
+        testID: 'calendar',
+        value,
+        onChangeText(date: string) {
+          onClose();
+          onChange(date);
+        },
+      }),
   };
 }
