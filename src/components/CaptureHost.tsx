@@ -7,7 +7,7 @@ import { useServiceContext } from '../hooks/useServiceContext';
 import type { CaptureJob } from '../rendering/capture/captureQueue';
 import { CertificateView } from '../rendering/CertificateView';
 
-export const CAPTURE_TIMEOUT_MS = 30_000;
+const CAPTURE_TIMEOUT_MS = 30_000;
 
 /** JPG has no alpha channel, and would turn a transparent pixel black. */
 const JPG_BACKGROUND_COLOR = 'white';

@@ -1,5 +1,5 @@
 /** File systems allow 255 bytes. The remainder is for the extension and the number of a copy. */
-export const MAX_STEM_BYTE_LENGTH = 150;
+const MAX_STEM_BYTE_LENGTH = 150;
 
 const FALLBACK_STEM = 'Conferra';
 

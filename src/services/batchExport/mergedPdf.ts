@@ -10,7 +10,7 @@ import { layoutPlannedPage, type DesignSection, type ExportPlan } from './export
 import { printSection } from './printSection';
 
 /** Up to this page count, repeating the vector frame is smaller and faster than capturing an image of it. */
-export const MAX_VECTOR_BACKDROP_PAGE_COUNT = 10;
+const MAX_VECTOR_BACKDROP_PAGE_COUNT = 10;
 
 const ESTIMATED_BASE_BYTE_COUNT = 10 * BYTES_PER_MEGABYTE;
 const ESTIMATED_PAGE_BYTE_COUNT = 15_000;

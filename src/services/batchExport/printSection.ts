@@ -11,7 +11,7 @@ import type { ServiceContext } from '../serviceContext';
 import { layoutPlannedPage, type DesignSection, type PlannedPage } from './exportPlan';
 
 /** A print call has a large fixed cost, but holds its whole document in memory and cannot be cancelled. */
-export const PRINT_CHUNK_SIZE = 100;
+const PRINT_CHUNK_SIZE = 100;
 const LAYOUT_COUNT_PER_YIELD = 10;
 
 /** The three arrays have one element for each page. */
