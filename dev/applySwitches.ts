@@ -1,5 +1,6 @@
 import type { SqlConnection } from '../src/db/database';
 import type { DeviceLocale } from '../src/domain/deviceLocale';
+import { AppError } from '../src/domain/errors';
 import type { PlatformAdapters } from '../src/platform/adapters';
 import type { Clock } from '../src/platform/clock';
 import type { FileStore } from '../src/platform/fileStore';
@@ -48,7 +49,9 @@ function wrapFileStore(store: FileStore): FileStore {
 }
 
 function openSwitchedConnection(adapters: PlatformAdapters): SqlConnection {
-  if (getSwitches().databaseFailsToOpen) throw new Error('databaseFailsToOpen is true');
+  const { databaseFailsToOpen, databaseNewerVersion, diskFull } = getSwitches();
+  if (databaseFailsToOpen) throw diskFull ? createDiskFullError() : new Error('databaseFailsToOpen is true');
+  if (databaseNewerVersion) throw new AppError('databaseNewerVersion', 'databaseNewerVersion is true');
   const connection = adapters.openConnection();
   return {
     ...connection,

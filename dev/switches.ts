@@ -15,6 +15,7 @@ export const switchesSchema = z.object({
   storeResponse: z.enum(STORE_RESPONSES).default('normal'),
   diskFull: flagSchema,
   databaseFailsToOpen: flagSchema,
+  databaseNewerVersion: flagSchema,
   locale: z.string().default(''),
   time: z.string().default(''),
 });

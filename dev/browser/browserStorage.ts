@@ -9,6 +9,7 @@ import { createBlobUrl } from './browserFiles';
 
 const DATABASE_KEY = 'conferra.db';
 const SAVE_DELAY_MILLISECONDS = 150;
+const ATTACHED_DATABASES_QUERY = "SELECT name FROM pragma_database_list WHERE name NOT IN ('main', 'temp')";
 
 interface Persistent {
   /** Resolves when IndexedDB holds every change so far. */
@@ -23,10 +24,12 @@ export async function loadBrowserConnection(): Promise<SqlConnection & Persisten
   const connection = createSqlJsConnection(sqlJs, await get(DATABASE_KEY));
   let saveTimeout: ReturnType<typeof setTimeout> | undefined;
 
-  function flushChanges(): Promise<void> {
+  async function flushChanges(): Promise<void> {
     clearTimeout(saveTimeout);
     saveTimeout = undefined;
-    return set(DATABASE_KEY, connection.exportFile());
+    // `exportFile` reopens SQLite, which would drop the staging database of a restore. Detaching schedules a save.
+    if (connection.selectRows(ATTACHED_DATABASES_QUERY).length > 0) return;
+    await set(DATABASE_KEY, connection.exportFile());
   }
 
   function scheduleSave(): void {

@@ -1,11 +1,15 @@
-import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
+import { createCipheriv, createDecipheriv, createHash, randomBytes } from 'node:crypto';
+import type { ScryptParameters } from '../../src/domain/backup/scryptParameters';
 import type { Cipher } from '../../src/platform/cipher';
 
 const NONCE_LENGTH = 12;
 const TAG_LENGTH = 16;
+const LOW_COST_PARAMETERS: ScryptParameters = { logN: 4, r: 1, p: 1 };
 
-export function createNodeCipher(): Cipher {
+export function createNodeCipher(scryptParameters: ScryptParameters = LOW_COST_PARAMETERS): Cipher {
   return {
+    scryptParameters,
+    computeDigest: async (bytes) => new Uint8Array(createHash('sha256').update(bytes).digest()),
     getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),
     async encryptChunk(plaintext, key, additionalData) {
       const nonce = randomBytes(NONCE_LENGTH);

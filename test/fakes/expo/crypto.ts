@@ -1,4 +1,5 @@
 // Replaces the expo-crypto module. It omits `getRandomBytes`, which is insecure in development builds.
+import { createHash } from 'node:crypto';
 import { createNodeCipher } from '../nodeCipher';
 
 export { randomFillSync as getRandomValues } from 'node:crypto';
@@ -16,6 +17,12 @@ interface Options {
 }
 
 const cipher = createNodeCipher();
+
+export const CryptoDigestAlgorithm = { SHA256: 'SHA-256' };
+
+export async function digest(algorithm: string, bytes: Uint8Array): Promise<ArrayBuffer> {
+  return new Uint8Array(createHash(algorithm).update(bytes).digest()).buffer;
+}
 
 export const AESEncryptionKey = { import: async (bytes: Uint8Array): Promise<Key> => ({ bytes }) };
 
