@@ -1,14 +1,14 @@
 import type { ContentCounts } from '../domain/backup/contentCounts';
 import type { Database } from './database';
 
-export function getContentCounts(database: Database): ContentCounts {
+export function getContentCounts(database: Database, schemaName: string = 'main'): ContentCounts {
   const [counts] = database.selectRows<ContentCounts>(
-    `SELECT (SELECT count(*) FROM certificates) AS certificates,
-            (SELECT count(*) FROM logEntries) AS logEntries,
-            (SELECT count(*) FROM batches) AS batches,
-            (SELECT count(*) FROM templates) AS templates,
-            (SELECT count(*) FROM assets) AS assets,
-            (SELECT count(*) FROM drafts) AS drafts`,
+    `SELECT (SELECT count(*) FROM ${schemaName}.certificates) AS certificates,
+            (SELECT count(*) FROM ${schemaName}.logEntries) AS logEntries,
+            (SELECT count(*) FROM ${schemaName}.batches) AS batches,
+            (SELECT count(*) FROM ${schemaName}.templates) AS templates,
+            (SELECT count(*) FROM ${schemaName}.assets) AS assets,
+            (SELECT count(*) FROM ${schemaName}.drafts) AS drafts`,
   );
   return counts;
 }
