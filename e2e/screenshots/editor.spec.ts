@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
-import { emulateDevice, openApp, saveScreenshot, saveScreenshotVariants, test } from '../support';
-import { getButton, getInput, openNewCertificate, startDrag } from '../support/editor';
+import {
+  emulateDevice,
+  openApp,
+  saveScreenshot,
+  saveScreenshotVariants,
+  setSwitches,
+  test,
+} from '../support';
+import { getButton, getInput, openNewCertificate, startDrag, tapCanvasText } from '../support/editor';
+import { addForm } from '../support/forms';
 
 // The browser has no keyboard, so these windows are as tall as what a keyboard leaves free.
 const PHONE_WITH_KEYBOARD = { width: 390, height: 508 };
@@ -52,7 +60,84 @@ test('Editor: tabs and styles', async ({ page }) => {
   await saveScreenshot(page, 'editor-keyboard');
   await page.setViewportSize(SMALL_PHONE_WITH_KEYBOARD);
   await saveScreenshot(page, 'editor-keyboard-small');
+  await getButton(page, 'Hide keyboard').click();
   await openTab(page, 'Wording');
   await getInput(page, 'Body').click();
   await saveScreenshot(page, 'editor-keyboard-wording-small');
+});
+
+test('Editor: problems and sheets', async ({ page }) => {
+  await openApp(page);
+  await openNewCertificate(page);
+  await getButton(page, 'Save certificate').click();
+  await saveScreenshot(page, 'editor-name-missing');
+  await fillDetails(page);
+
+  await tapCanvasText(page, 'body');
+  await getInput(page, 'Body').fill('Line\n'.repeat(80));
+  await openTab(page, 'Frame');
+  await saveScreenshot(page, 'editor-overflow');
+  await getButton(page, 'Fix').click();
+  await getInput(page, 'Body').fill('for winning {prize} with {group}.');
+  await saveScreenshot(page, 'editor-placeholder-problem');
+  await getButton(page, 'Save').click();
+  await saveScreenshot(page, 'editor-save-warning');
+  await getButton(page, 'Keep editing').click();
+
+  await openTab(page, 'Details');
+  await page.getByRole('button', { name: /Certificate language/ }).click();
+  await saveScreenshot(page, 'editor-language');
+  await page.getByRole('searchbox').fill('Klingon');
+  await saveScreenshot(page, 'editor-language-no-match');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'More').click();
+  await saveScreenshot(page, 'editor-menu');
+  await getButton(page, 'Save as template').click();
+  await saveScreenshot(page, 'editor-save-as-template');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Back').click();
+  await saveScreenshot(page, 'editor-leave');
+  await getButton(page, 'Keep editing').click();
+
+  await setSwitches(page, { diskFull: true });
+  await getButton(page, 'Save certificate').click();
+  await getButton(page, 'Save anyway').click();
+  await saveScreenshot(page, 'editor-save-failed');
+  await setSwitches(page, { diskFull: false });
+  await getButton(page, 'Try again').click();
+  await getButton(page, 'Save anyway').click();
+  await saveScreenshot(page, 'editor-disclaimer');
+
+  await getButton(page, 'I understand').click();
+  await getButton(page, 'Correct').click();
+  await saveScreenshot(page, 'editor-correct');
+  await tapCanvasText(page, 'date');
+  await saveScreenshot(page, 'editor-date');
+});
+
+test('Editor: a batch with a seal', async ({ page }) => {
+  await openApp(page, { sampleData: 'small' });
+  await page
+    .getByRole('button', { name: /Year 6 awards/ })
+    .last()
+    .click();
+  await getButton(page, 'Edit template').click();
+  await saveScreenshot(page, 'editor-batch');
+  await openTab(page, 'Seals');
+  await saveScreenshot(page, 'editor-seals');
+  await getButton(page, 'Position').click();
+  await startDrag(page, page.getByTestId('resize-handle-top-right'), 16, -16);
+  await page.mouse.up();
+  await saveScreenshot(page, 'editor-seal-position');
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Save changes').click();
+  await saveScreenshot(page, 'editor-batch-confirm');
+});
+
+test('Editor: an own form', async ({ page }) => {
+  await openApp(page);
+  await addForm(page);
+  await saveScreenshot(page, 'editor-form');
+  await getButton(page, 'Cover areas of the form').click();
+  await saveScreenshot(page, 'editor-form-masks');
 });
