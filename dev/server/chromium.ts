@@ -14,10 +14,10 @@ const POINTS_PER_INCH = 72;
 export type PageSetup = Omit<PdfOptions, 'outputUri'>;
 
 export function getChromiumPath(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  if (CHROMIUM_PATH) return CHROMIUM_PATH;
-  const executablePath = PATH.split(path.delimiter)
-    .flatMap((directory: string) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
+  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
+  const executablePath = directories
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
     .concat(MACOS_EXECUTABLE_PATHS)
     .find(existsSync);
   if (!executablePath) throw new Error('Chromium is not on PATH. Set CHROMIUM_PATH to its executable.');
