@@ -7,13 +7,7 @@ import { findBuiltInTemplate } from './builtInTemplates';
 import type { BuiltInTemplate } from './template';
 
 /** These compositions set the date as a dateline, which needs no label. */
-const DATELINE_COMPOSITION_IDS: CompositionId[] = [
-  'formalLetter',
-  'eastAsianFormal',
-  'nameFirst',
-  'diploma',
-  'sidePanel',
-];
+const DATELINE_COMPOSITION_IDS: CompositionId[] = ['formalLetter', 'eastAsianFormal', 'diploma', 'sidePanel'];
 
 export function getTemplateText(templateId: string, language: LanguageTag): TemplateText {
   const text = loadLocale(language).templates.templates[templateId];

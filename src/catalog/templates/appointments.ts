@@ -15,7 +15,7 @@ export const APPOINTMENTS_TEMPLATES: TemplateEntry[] = [
   {
     id: 'formalAppointment',
     orientation: 'portrait',
-    frameId: FRAME_ID.meander,
+    frameId: FRAME_ID.laurel,
     paletteId: 'gold',
     compositionId: 'eastAsianFormal',
     typePairingId: 'classic',
@@ -35,7 +35,7 @@ export const APPOINTMENTS_TEMPLATES: TemplateEntry[] = [
   {
     id: 'boardMember',
     orientation: 'portrait',
-    frameId: FRAME_ID.ribbon,
+    frameId: FRAME_ID.artDeco,
     paletteId: 'slate',
     compositionId: 'formalLetter',
     typePairingId: 'stately',
@@ -55,7 +55,7 @@ export const APPOINTMENTS_TEMPLATES: TemplateEntry[] = [
   {
     id: 'secretary',
     orientation: 'landscape',
-    frameId: FRAME_ID.laurel,
+    frameId: FRAME_ID.meander,
     paletteId: 'plum',
     compositionId: 'sidePanel',
     typePairingId: 'classic',

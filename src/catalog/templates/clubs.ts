@@ -38,7 +38,7 @@ export const CLUBS_TEMPLATES: TemplateEntry[] = [
     frameId: FRAME_ID.meander,
     paletteId: 'teal',
     compositionId: 'eastAsianFormal',
-    typePairingId: 'stately',
+    typePairingId: 'classic',
     emblemId: 'heart',
     patternId: 'plain',
   },
@@ -85,11 +85,11 @@ export const CLUBS_TEMPLATES: TemplateEntry[] = [
   {
     id: 'foundingMember',
     orientation: 'portrait',
-    frameId: FRAME_ID.arch,
-    paletteId: 'gold',
+    frameId: FRAME_ID.ribbon,
+    paletteId: 'emerald',
     compositionId: 'diploma',
     typePairingId: 'stately',
-    emblemId: 'flame',
+    emblemId: 'tree',
     patternId: 'rosette',
   },
 ];

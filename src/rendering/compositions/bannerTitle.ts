@@ -20,12 +20,12 @@ export function composeBannerTitle(context: LayoutContext): Block {
   return createStack([
     createCrest(context, createEmblem(context, context.isPortrait ? 108 : 78)),
     9,
-    limitWidth(createPanel(buildBanner, padding, titleBetweenTails), 580),
+    limitWidth(createPanel({ buildShapes: buildBanner, padding }, titleBetweenTails), 580),
     14,
     createField('subtitle', { fontSize: 15 }),
     16,
     ...CENTERED_CITATION,
-    22,
+    26,
     createIssuerFooter(context),
   ]);
 }

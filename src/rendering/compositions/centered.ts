@@ -15,7 +15,7 @@ export function composeCentered(context: LayoutContext): Block {
     createField('subtitle'),
     18,
     ...CENTERED_CITATION,
-    22,
+    26,
     createIssuerFooter(context),
   ]);
 }

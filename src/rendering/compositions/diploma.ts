@@ -4,14 +4,14 @@ import { createOrnament } from '../layout/graphics';
 import { createStack } from '../layout/stack';
 import { buildFlourish, FLOURISH_SIZE } from './ornaments/rules';
 import { CENTERED_CITATION } from './parts/citation';
-import { createCrest, createEmblem } from './parts/crest';
+import { createEmblem, createLogo } from './parts/crest';
 import { createDateFooter } from './parts/footer';
 import { createMasthead } from './parts/letterhead';
 
 /** The institution heads the page, as on an academic diploma, and the emblem closes it. */
 export function composeDiploma(context: LayoutContext): Block {
   return createStack([
-    createCrest(context),
+    createLogo('center'),
     6,
     createMasthead({ fontSize: 21 }),
     4,
@@ -23,6 +23,6 @@ export function composeDiploma(context: LayoutContext): Block {
     15,
     ...CENTERED_CITATION,
     14,
-    createDateFooter(context, createEmblem(context, context.isPortrait ? 88 : 74)),
+    createDateFooter(context, createEmblem(context, context.isPortrait ? 88 : 84)),
   ]);
 }

@@ -1,5 +1,5 @@
 import type { LanguageTag } from '../../domain/languages';
-import type { Block, LayoutContext } from '../layout/block';
+import type { Block, LayoutContext, MeasuredBlock } from '../layout/block';
 import { limitWidth } from '../layout/containers';
 import { createField } from '../layout/field';
 import { createOrnament, createSlot } from '../layout/graphics';
@@ -10,6 +10,9 @@ import { createEmblem, createLogo } from './parts/crest';
 
 const CJK_LANGUAGES: LanguageTag[] = ['ko', 'ja', 'zh-Hans', 'zh-Hant'];
 const MAX_TEXT_WIDTH = 540;
+const SIGNATURE_SIZE = { width: 110, height: 32 };
+const SEAL_SIZE = { width: 64, height: 64 };
+const SEAL_GAP = 5;
 
 /** The prize at the start of a line and the recipient at its end. Other languages read that as a signature. */
 function createRecipientItems({ design }: LayoutContext): StackItem[] {
@@ -34,17 +37,26 @@ function createRecipientItems({ design }: LayoutContext): StackItem[] {
   return [18, limitWidth(createRow([3, [37, prize], 3, [54, recipient], 3]), MAX_TEXT_WIDTH), 16];
 }
 
-function createIssuer(): Block {
-  const issuerLines = createStack([
-    createField('organization', { fontSize: 27, lineCount: 1.5 }),
-    4,
-    createField('signerTitle', { typeRole: 'body', fontSize: 15 }),
-    createField('signerName', { fontSize: 21, lineCount: 1.4 }),
-    2,
-    createSlot('signature', { width: 130, height: 34 }, 'center', 0),
-  ]);
-  const seal = createSlot('seal', { width: 66, height: 66 }, 'start');
-  return limitWidth(createRow([19, [62, issuerLines], [19, seal]]), 380);
+const ISSUER_LINES = createStack([
+  createField('organization', { fontSize: 27, lineCount: 1.5 }),
+  4,
+  createField('signerTitle', { typeRole: 'body', fontSize: 15 }),
+  createField('signerName', { fontSize: 21, lineCount: 1.4 }),
+  2,
+  createSlot('signature', SIGNATURE_SIZE, 'center', 'below'),
+]);
+
+/** Centres the issuer in a column as wide as its text, so that the seal is stamped right after it. */
+function measureSealedIssuer(width: number, scale: number, context: LayoutContext): MeasuredBlock {
+  const maxTextWidth = width - 2 * (SEAL_SIZE.width * scale + SEAL_GAP);
+  const issuer = ISSUER_LINES(maxTextWidth, scale, context);
+  const textWidths = issuer
+    .placeElements({ x: 0, y: 0, width: maxTextWidth, height: issuer.height })
+    .map((element) => (element.kind === 'field' ? element.fitted.width : element.box.width));
+  const columnWidth = Math.max(...textWidths) + 2 * SEAL_GAP;
+  const sideWidth = (width - columnWidth) / 2;
+  const seal = createSlot('seal', SEAL_SIZE, 'start', 'middle');
+  return createRow([sideWidth, [columnWidth, ISSUER_LINES], [sideWidth, seal]])(width, scale, context);
 }
 
 /** The award of Korea, Japan and China: serial, title, recipient, a large citation, date and sealed issuer. */
@@ -55,7 +67,7 @@ export function composeEastAsianFormal(context: LayoutContext): Block {
     [
       [1, serial],
       [1, createEmblem(context, isPortrait ? 76 : 68)],
-      [1, createLogo('end')],
+      [1, createLogo('end', 'below')],
     ],
     'top',
   );
@@ -76,7 +88,7 @@ export function composeEastAsianFormal(context: LayoutContext): Block {
       createField('dateLabel'),
       createField('date', { fontSize: 18 }),
       8,
-      createIssuer(),
+      measureSealedIssuer,
     ],
     6,
   );

@@ -10,7 +10,7 @@ import { createIssuerFooter } from './parts/footer';
 /** A large emblem between two rules leads the page, over a quieter title. */
 export function composeEmblemAbove(context: LayoutContext): Block {
   const { emblemId, isPortrait } = context;
-  const size = isPortrait ? 136 : 112;
+  const size = isPortrait ? 130 : 108;
   const emblem = emblemId
     ? createOrnament(drawFlankedEmblem(emblemId), { width: 400, height: size })
     : EMPTY_BLOCK;
@@ -18,12 +18,12 @@ export function composeEmblemAbove(context: LayoutContext): Block {
     [
       createCrest(context, emblem),
       7,
-      createField('title', { fontSize: 48, lineCount: isPortrait ? 1.7 : 1.3 }),
+      createField('title', { fontSize: 48, lineCount: isPortrait ? 1.6 : 1.3 }),
       2,
       createField('subtitle', { fontSize: 15 }),
       16,
       ...CENTERED_CITATION,
-      20,
+      24,
       createIssuerFooter(context),
     ],
     4,

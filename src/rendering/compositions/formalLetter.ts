@@ -32,10 +32,10 @@ export function composeFormalLetter(context: LayoutContext): Block {
     createField('serial', { align: 'end' }),
     2,
     createField('dateLabel', { align: 'end' }),
-    createField('date', { align: 'end', typeRole: 'label', isUppercase: false, fontSize: 12 }),
+    createField('date', { align: 'end', fontSize: 14 }),
   ]);
   const letterhead = createStack([
-    createLetterhead(context, reference),
+    createLetterhead(reference),
     8,
     createOrnament(buildRule, { width: Infinity, height: 2 }),
   ]);
@@ -61,7 +61,12 @@ export function composeFormalLetter(context: LayoutContext): Block {
       createField('name', { align: 'start', fontSize: 36, lineCount: 1.6 }),
       createField('group', { align: 'start' }),
       8,
-      createField('body', { align: 'start', lineHeight: 1.5, lineCount: isPortrait ? 10 : 6 }),
+      createField('body', {
+        align: 'start',
+        fontSize: 19.5,
+        lineHeight: 1.45,
+        lineCount: isPortrait ? 10 : 6,
+      }),
       18,
       createClosing(context),
     ],

@@ -5,7 +5,7 @@ import { createOrnament } from '../layout/graphics';
 import { createRow } from '../layout/row';
 import { createStack } from '../layout/stack';
 import { drawReversedEmblem } from './ornaments/emblem';
-import { buildPennant } from './ornaments/panels';
+import { buildPennant, extendToPageTop } from './ornaments/panels';
 import { buildDiamondRule } from './ornaments/rules';
 import { START_CITATION } from './parts/citation';
 import { createLogo } from './parts/crest';
@@ -24,21 +24,22 @@ function createPennant({ emblemId, isPortrait }: LayoutContext): Block {
     ],
     7,
   );
-  return createPanel(buildPennant, { horizontal: isPortrait ? 12 : 17, top: 0, bottom: 44 }, content);
+  const padding = { horizontal: isPortrait ? 13 : 20, top: 0, bottom: 44 };
+  return createPanel({ buildShapes: buildPennant, padding, getExtent: extendToPageTop }, content);
 }
 
 /** A pennant with the emblem, the organization and the date hangs beside the citation. */
 export function composeSidePanel(context: LayoutContext): Block {
   const mainColumn = createStack(
     [
-      createLogo(context.design.slots.logo.asset ? 'start' : 'end'),
+      createLogo('start'),
       8,
       createField('title', { align: 'start', fontSize: 62, lineCount: 1.9 }),
       3,
       createField('subtitle', { align: 'start' }),
       26,
       ...START_CITATION,
-      16,
+      28,
       createRow([[52, createSignerColumn(context, 'start')], 16, [32, createSeal('end')]]),
     ],
     36,

@@ -21,6 +21,6 @@ export function composeStartAligned(context: LayoutContext): Block {
     context.isPortrait || !context.emblemId
       ? [createEmblem(context, 92, 'start'), 12, ...TEXT_ITEMS]
       : [createRow([[69, createStack(TEXT_ITEMS)], 3, [28, createEmblem(context, 176, 'end')]])];
-  const letterhead = createLetterhead(context, createField('serial', { align: 'end' }));
+  const letterhead = createLetterhead(createField('serial', { align: 'end' }));
   return createStack([letterhead, 18, ...mainItems, 20, createStartFooter(context)], 7);
 }

@@ -1,7 +1,8 @@
+import type { Box } from '../../domain/geometry';
 import { getAlignedX, type Block, type LogicalAlignment, type ShapeBuilder } from './block';
 
 /** In points. */
-export interface Padding {
+interface Padding {
   horizontal: number;
   top: number;
   bottom: number;
@@ -19,8 +20,15 @@ export function limitWidth(block: Block, maxWidth: number, align: LogicalAlignme
   };
 }
 
-/** Draws an ornament behind `block`. A panel with no content is not drawn. */
-export function createPanel(buildShapes: ShapeBuilder, padding: Padding, block: Block): Block {
+export interface Panel {
+  buildShapes: ShapeBuilder;
+  padding: Padding;
+  /** Returns the area of a panel that reaches beyond its position in the flow. */
+  getExtent?: (box: Box) => Box;
+}
+
+/** Draws a solid ornament behind `block`. A panel with no content is not drawn. */
+export function createPanel({ buildShapes, padding, getExtent }: Panel, block: Block): Block {
   return (panelWidth, scale, context) => {
     const width = panelWidth - 2 * padding.horizontal * scale;
     const paddingHeight = (padding.top + padding.bottom) * scale;
@@ -31,7 +39,7 @@ export function createPanel(buildShapes: ShapeBuilder, padding: Padding, block: 
     return {
       height: content.height + paddingHeight,
       placeElements: (box) => [
-        { kind: 'ornament', box, buildShapes, isPanel: true },
+        { kind: 'ornament', box: getExtent?.(box) ?? box, buildShapes, isPanel: true },
         ...content.placeElements({
           x: getAlignedX(box, width, 'center'),
           y: box.y + padding.top * scale,
@@ -39,6 +47,18 @@ export function createPanel(buildShapes: ShapeBuilder, padding: Padding, block: 
           height: box.height - paddingHeight,
         }),
       ],
+    };
+  };
+}
+
+/** Draws blocks over one another, in order, aligned at the top. */
+export function createOverlay(blocks: Block[]): Block {
+  return (width, scale, context) => {
+    const layers = blocks.map((block) => block(width, scale, context));
+    return {
+      height: Math.max(...layers.map((layer) => layer.height)),
+      placeElements: (box) =>
+        layers.flatMap((layer) => layer.placeElements({ ...box, height: layer.height })),
     };
   };
 }

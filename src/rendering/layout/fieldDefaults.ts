@@ -48,11 +48,12 @@ export const FIELD_DEFAULTS: Record<FieldId, FieldFormat> = {
     colorRole: 'titleText',
     fontSize: 17,
     lineHeight: 1.2,
+    lineCount: 1.6,
     minFontSize: 7,
   },
   date: { ...TEXT, flow: 'heading', fontSize: 17, lineHeight: 1.2 },
   dateLabel: LABEL,
-  signerName: { ...TEXT, typeRole: 'strong', lineCount: 1.6, fontSize: 14, minFontSize: 7 },
+  signerName: { ...TEXT, typeRole: 'strong', lineCount: 1.6, fontSize: 15, minFontSize: 7 },
   signerTitle: LABEL,
   serial: { ...LABEL, typeRole: 'body', flow: 'heading', fontSize: 12 },
 };

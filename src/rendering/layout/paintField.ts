@@ -3,6 +3,7 @@ import type { Box } from '../../domain/geometry';
 import { getBoxCenter } from '../geometry';
 import type { FieldPlacement, TextLayer } from '../scene';
 import { placeText } from '../text/placeText';
+import { getOpticalScale } from '../text/resolveFace';
 import type { FieldElement, LayoutContext, LayoutElement } from './block';
 
 export interface PaintedField {
@@ -28,13 +29,15 @@ export function paintField(
   const isReversed = isOnPanel(box, elements);
   const groundColor = isReversed ? palette.primary : palette.paper;
   const color = design.fieldOverrides[fieldId]?.color ?? (isReversed ? palette.onPrimary : style.color);
+  // The Editor stores this size as an override, to which `fitText` applies the optical scale again.
+  const fontSize = fitted.fontSize / getOpticalScale(style.fontId, fitted.faceId);
   return {
     fieldId,
     layer: { kind: 'text', fieldId, lines: placeText(fitted, { ...style, color }, box) },
     placement: {
       box,
       fontId: style.fontId,
-      fontSize: fitted.fontSize,
+      fontSize,
       color,
       groundColor,
       align: style.align,

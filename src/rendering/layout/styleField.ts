@@ -29,10 +29,15 @@ const OPTICAL_SIZE_FACTORS: Record<FontId, number> = {
   nunito: 0.94,
   nunitoBold: 0.96,
 };
+/** Hebrew to Thai, and CJK. A fallback face draws them, so the factor of the chosen face must not shrink them. */
+const UNCASED_LETTER = /[\u0590-\u0E7F\u3040-\u9FFF\uAC00-\uD7AF]/;
+const MIN_UNCASED_SIZE_FACTOR = 0.98;
 /** Small text in a script without capitals needs more size than the spaced capitals that it stands for. */
-const UNCASED_LABEL_SIZE_FACTOR = 1.18;
+const UNCASED_LABEL_SIZE_FACTOR = 1.16;
+/** Text up to this size, in points, shrinks about half as fast as the rest of a crowded page. */
+const MAX_SMALL_FONT_SIZE = 17;
 /** The user's font size holds until the rest of the page has shrunk to this scale. */
-const USER_FONT_SIZE_MIN_SCALE = 0.7;
+const USER_FONT_SIZE_MIN_SCALE = 0.6;
 /** Keeps the loops of a script face clear of the lines above and below. */
 const SCRIPT_FACE_LINE_HEIGHT = 1.3;
 const SUBTITLE_LETTER_SPACING = 0.24;
@@ -66,9 +71,13 @@ function getLetterSpacing(
   return fieldId === 'subtitle' ? SUBTITLE_LETTER_SPACING : CAPITALS_LETTER_SPACING;
 }
 
-function getDefaultFontSize(format: FieldFormat, fontId: FontId, text: string): number {
-  const isUncasedLabel = format.typeRole === 'label' && text.toLowerCase() === text.toUpperCase();
-  return format.fontSize * OPTICAL_SIZE_FACTORS[fontId] * (isUncasedLabel ? UNCASED_LABEL_SIZE_FACTOR : 1);
+function getSizeFactor(fieldId: FieldId, text: string, fontId: FontId, isUppercase: boolean): number {
+  if (!UNCASED_LETTER.test(text)) {
+    return OPTICAL_SIZE_FACTORS[fontId];
+  }
+  return isUppercase && fieldId !== 'title'
+    ? UNCASED_LABEL_SIZE_FACTOR
+    : Math.max(OPTICAL_SIZE_FACTORS[fontId], MIN_UNCASED_SIZE_FACTOR);
 }
 
 function getTextAlignment(align: LogicalAlignment, language: LanguageTag): TextAlignment {
@@ -92,9 +101,10 @@ export function styleField(
   const isScriptFace = fontId === 'greatVibes';
   // The capitals of a script face are illegible side by side.
   const isUppercase = !isScriptFace && isUppercaseField(format, pairing);
+  const textScale = format.fontSize <= MAX_SMALL_FONT_SIZE ? Math.sqrt(scale) : scale;
   const scaledFontSize =
     override.fontSize === undefined
-      ? getDefaultFontSize(format, fontId, text) * scale
+      ? format.fontSize * getSizeFactor(fieldId, text, fontId, isUppercase) * textScale
       : override.fontSize * Math.min(1, scale / USER_FONT_SIZE_MIN_SCALE);
   const minFontSize = Math.min(format.minFontSize, override.fontSize ?? Infinity);
 

@@ -5,8 +5,8 @@ import { getPanelMetal, getPanelShade } from './panels';
 import { buildTaperedRulesPath } from './rules';
 
 export function drawEmblem(emblemId: EmblemId): ShapeBuilder {
-  return (box, { metalGradient, primary, secondary, paper, isDark }) =>
-    getEmblemShapes(emblemId, box, { metal: metalGradient, primary: isDark ? secondary : primary, paper });
+  return (box, { metalGradient, primary, paper }) =>
+    getEmblemShapes(emblemId, box, { metal: metalGradient, primary, paper });
 }
 
 /** For an emblem on a panel, where it needs a lighter metal and a disc that is darker than the panel. */

@@ -69,12 +69,16 @@ function buildPennantPath({ x, y, width, height }: Box): string {
   ]);
 }
 
-/** Hangs over the frame, from the top edge of the page to the bottom of `box`. */
-export function buildPennant(box: Box, palette: Palette): Shape[] {
-  const y = -2 * KEYLINE_INSET;
-  return buildKeylinedPanel({ ...box, y, height: box.y + box.height - y }, buildPennantPath, palette);
+export function extendToPageTop(box: Box): Box {
+  return { ...box, y: 0, height: box.y + box.height };
 }
 
-export function buildPlaque(box: Box, palette: Palette): Shape[] {
-  return buildKeylinedPanel(box, buildRectanglePath, palette);
+/** The top of the keyline lies above `box`, which starts at the top edge of the page. */
+export function buildPennant(box: Box, palette: Palette): Shape[] {
+  const bleed = 2 * KEYLINE_INSET;
+  return buildKeylinedPanel(
+    { ...box, y: box.y - bleed, height: box.height + bleed },
+    buildPennantPath,
+    palette,
+  );
 }

@@ -1,14 +1,14 @@
 import { EMPTY_BLOCK, type Block, type LayoutContext, type LogicalAlignment } from '../../layout/block';
-import { limitWidth } from '../../layout/containers';
-import { createOrnament, createSlot } from '../../layout/graphics';
+import { createOverlay, limitWidth } from '../../layout/containers';
+import { createOrnament, createSlot, type EmptySlotPosition } from '../../layout/graphics';
 import { createRow } from '../../layout/row';
 import { drawEmblem } from '../ornaments/emblem';
 import { buildBar } from '../ornaments/rules';
 
 const LOGO_SIZE = { width: 120, height: 52 };
 
-export function createLogo(align: LogicalAlignment): Block {
-  return createSlot('logo', LOGO_SIZE, align, 0);
+export function createLogo(align: LogicalAlignment, emptyPosition: EmptySlotPosition = 'above'): Block {
+  return createSlot('logo', LOGO_SIZE, align, emptyPosition);
 }
 
 export function createEmblem(
@@ -20,12 +20,12 @@ export function createEmblem(
 }
 
 /** The top of a centred composition: `emblem` alone, the logo alone, or the logo beside a smaller emblem. */
-export function createCrest(context: LayoutContext, emblem: Block = EMPTY_BLOCK): Block {
-  if (!context.design.slots.logo.asset) {
-    return createRow([[1, createLogo('start')], [4, emblem], 1], 'top');
-  }
-  if (emblem === EMPTY_BLOCK) {
+export function createCrest(context: LayoutContext, emblem: Block): Block {
+  if (!context.emblemId) {
     return createLogo('center');
+  }
+  if (!context.design.slots.logo.asset) {
+    return createOverlay([limitWidth(createLogo('start', 'below'), 380), emblem]);
   }
   const separator = createOrnament(buildBar, { width: 1, height: 40 });
   const row = createRow([

@@ -2,26 +2,27 @@ import { EMPTY_BLOCK, type Block, type LayoutContext, type LogicalAlignment } fr
 import { limitWidth } from '../../layout/containers';
 import { createField } from '../../layout/field';
 import { FIELD_DEFAULTS } from '../../layout/fieldDefaults';
-import { createOrnament, createSlot } from '../../layout/graphics';
+import { createOrnament, createSlot, type EmptySlotPosition } from '../../layout/graphics';
 import { createRow, type RowItem } from '../../layout/row';
 import { createAnchoredPair, createStack } from '../../layout/stack';
 import { buildRule } from '../ornaments/rules';
 
 const SEAL_SIZE = { width: 78, height: 78 };
 const SIGNATURE_SIZE = { width: 140, height: 40 };
-const MAX_FOOTER_WIDTH = 520;
+const MAX_LANDSCAPE_WIDTH = 520;
+const MAX_PORTRAIT_WIDTH = 405;
 const RULE = createOrnament(buildRule, { width: Infinity, height: 9 });
 
 export function isSigned({ design, texts }: LayoutContext): boolean {
   return design.slots.signature.asset !== null || texts.signerName !== '' || texts.signerTitle !== '';
 }
 
-export function createSeal(align: LogicalAlignment): Block {
-  return createSlot('seal', SEAL_SIZE, align);
+export function createSeal(align: LogicalAlignment, emptyPosition: EmptySlotPosition = 'middle'): Block {
+  return createSlot('seal', SEAL_SIZE, align, emptyPosition);
 }
 
-export function createSignature(align: LogicalAlignment): Block {
-  return createSlot('signature', SIGNATURE_SIZE, align, 1);
+function createSignature(align: LogicalAlignment, emptyPosition: EmptySlotPosition = 'above'): Block {
+  return createSlot('signature', SIGNATURE_SIZE, align, emptyPosition);
 }
 
 /** Blocks above and below a rule. The rules of the columns in one row line up. */
@@ -48,13 +49,13 @@ export function createSignerColumn(
   const signerLines = [createField('signerName', { align }), createField('signerTitle', { align }), lastLine];
   return isSigned(context)
     ? createRuledColumn([createSignature(align)], signerLines)
-    : createSignature(align);
+    : createSignature(align, 'below');
 }
 
 /** The organization under its signer. On an unsigned certificate it stands on the rule, over the serial. */
 function createIssuerColumn(context: LayoutContext): Block {
   if (isSigned(context)) {
-    return createSignerColumn(context, 'center', createField('organization', { fontSize: 15.5 }));
+    return createSignerColumn(context, 'center', createField('organization', { fontSize: 15 }));
   }
   const upperBlocks = [createSignature('center'), createField('organization')];
   return context.texts.organization === ''
@@ -82,7 +83,7 @@ function createCenterColumn({ design }: LayoutContext, centerpiece: Block): RowI
           [5, createSeal('center')],
         ]),
       ]
-    : [26, createStack([createSlot('seal', SEAL_SIZE, 'center', 0), centerpiece])];
+    : [26, createStack([createSeal('center', 'below'), centerpiece])];
 }
 
 /** The date and `endColumn` on either side of the seal and `centerpiece`. Unless signed, `endColumn` holds the serial. */
@@ -93,7 +94,7 @@ function createSymmetricRow(context: LayoutContext, centerpiece: Block, endColum
     isSigned(context) ? createField('serial') : EMPTY_BLOCK,
   );
   const row = createRow([[33, dateColumn], 2, createCenterColumn(context, centerpiece), 2, [33, endColumn]]);
-  return limitWidth(row, MAX_FOOTER_WIDTH);
+  return limitWidth(row, context.isPortrait ? MAX_PORTRAIT_WIDTH : MAX_LANDSCAPE_WIDTH);
 }
 
 /** A centred footer that names the organization. */
@@ -103,15 +104,7 @@ export function createIssuerFooter(context: LayoutContext, centerpiece: Block = 
 
 /** A centred footer for a composition that names the organization elsewhere. */
 export function createDateFooter(context: LayoutContext, centerpiece: Block = EMPTY_BLOCK): Block {
-  if (isSigned(context) || centerpiece !== EMPTY_BLOCK || context.design.slots.seal.asset) {
-    return createSymmetricRow(context, centerpiece, createSerialColumn(context));
-  }
-  const dateColumn = limitWidth(createDateColumn(context, 'center', createField('serial')), 170);
-  return createRow([
-    [3, createSeal('center')],
-    [4, dateColumn],
-    [3, createSignature('center')],
-  ]);
+  return createSymmetricRow(context, centerpiece, createSerialColumn(context));
 }
 
 /** The date and the signer from the start of a row, and the seal at its end. */
