@@ -1,6 +1,6 @@
 import { AppError } from '../../domain/errors';
 import { MIME_TYPES } from '../../domain/exportFormats';
-import { getFaceModuleId } from '../../platform/faceModules';
+import { getFaceModuleId, getLatinFaceModuleId } from '../../platform/faceModules';
 import type { FileStore } from '../../platform/fileStore';
 import { buildCertificateHtml, type HtmlResources } from '../../rendering/buildCertificateHtml';
 import type { Scene } from '../../rendering/scene';
@@ -20,20 +20,21 @@ export function createHtmlBuilder({
   assetReader,
   fileStore,
 }: Pick<ServiceContext, 'assetReader' | 'fileStore'>): HtmlBuilder {
-  const resources: HtmlResources = { fontBase64ByFaceId: {}, imageDataUriByPath: {} };
+  const base64ByModuleId: Record<number, string> = {};
+  const imageDataUriByPath: Record<string, string> = {};
   return async (scenes, backdropDataUri) => {
-    const { faceIds, imagePaths } = listSceneResources(scenes, {
+    const { faceIds, latinFaceIds, imagePaths } = listSceneResources(scenes, {
       hasSharedBackdrop: Boolean(backdropDataUri),
     });
+    const fontBase64ByFaceId: HtmlResources['fontBase64ByFaceId'] = {};
     for (const faceId of faceIds) {
-      resources.fontBase64ByFaceId[faceId] ??= await assetReader.readAssetBase64(getFaceModuleId(faceId));
+      const moduleId = latinFaceIds.includes(faceId) ? getLatinFaceModuleId(faceId) : getFaceModuleId(faceId);
+      base64ByModuleId[moduleId] ??= await assetReader.readAssetBase64(moduleId);
+      fontBase64ByFaceId[faceId] = base64ByModuleId[moduleId];
     }
     for (const path of imagePaths) {
-      resources.imageDataUriByPath[path] ??= await readImageDataUri(
-        fileStore,
-        fileStore.getDocumentUri(path),
-      );
+      imageDataUriByPath[path] ??= await readImageDataUri(fileStore, fileStore.getDocumentUri(path));
     }
-    return buildCertificateHtml(scenes, { ...resources, backdropDataUri });
+    return buildCertificateHtml(scenes, { fontBase64ByFaceId, imageDataUriByPath, backdropDataUri });
   };
 }

@@ -19,47 +19,57 @@ export function formatReference(objectNumber: number): string {
 }
 
 function encodeLatin1(text: string): Uint8Array {
-  const bytes = new Uint8Array(text.length);
-  for (let index = 0; index < text.length; index += 1) bytes[index] = text.charCodeAt(index);
-  return bytes;
+  // The native encoder is much faster, and gives the same bytes for ASCII.
+  const utf8Bytes = new TextEncoder().encode(text);
+  return utf8Bytes.length === text.length
+    ? utf8Bytes
+    : Uint8Array.from(text, (character) => character.charCodeAt(0));
 }
 
 export function createObjectWriter(file: ChunkWriter): ObjectWriter {
   // Object numbers start at 1, so the offset of an object is at its number minus 1.
   const offsets: number[] = [];
-  let byteCount = 0;
+  let writtenByteCount = 0;
+  // Most objects are a few bytes of text, so text is buffered until the next stream.
+  let bufferedText = '';
 
   function writeBytes(bytes: Uint8Array): void {
     file.writeBytes(bytes);
-    byteCount += bytes.length;
+    writtenByteCount += bytes.length;
   }
 
-  function writeText(text: string): void {
-    writeBytes(encodeLatin1(text));
+  function flushText(): void {
+    writeBytes(encodeLatin1(bufferedText));
+    bufferedText = '';
   }
 
-  writeText(HEADER);
+  writeBytes(encodeLatin1(HEADER));
   return {
     allocateNumber() {
       offsets.push(0);
       return offsets.length;
     },
     writeObject(objectNumber, body, streamBytes) {
-      offsets[objectNumber - 1] = byteCount;
-      if (!streamBytes) return writeText(`${objectNumber} 0 obj\n${body}\nendobj\n`);
-      writeText(`${objectNumber} 0 obj\n${body}\nstream\n`);
-      writeBytes(streamBytes);
-      writeText('\nendstream\nendobj\n');
+      offsets[objectNumber - 1] = writtenByteCount + bufferedText.length;
+      bufferedText += `${objectNumber} 0 obj\n${body}\n`;
+      if (streamBytes) {
+        bufferedText += 'stream\n';
+        flushText();
+        writeBytes(streamBytes);
+        bufferedText += '\nendstream\n';
+      }
+      bufferedText += 'endobj\n';
     },
     writeTrailer(catalogNumber) {
-      const tableOffset = byteCount;
+      const tableOffset = writtenByteCount + bufferedText.length;
       const entryCount = offsets.length + 1;
       const entries = offsets.map(
         (offset) => `${String(offset).padStart(OFFSET_DIGIT_COUNT, '0')} 00000 n \n`,
       );
-      writeText(`xref\n0 ${entryCount}\n${FREE_LIST_ENTRY}${entries.join('')}`);
-      writeText(`trailer\n<</Size ${entryCount} /Root ${formatReference(catalogNumber)}>>\n`);
-      writeText(`startxref\n${tableOffset}\n%%EOF\n`);
+      bufferedText += `xref\n0 ${entryCount}\n${FREE_LIST_ENTRY}${entries.join('')}`;
+      bufferedText += `trailer\n<</Size ${entryCount} /Root ${formatReference(catalogNumber)}>>\n`;
+      bufferedText += `startxref\n${tableOffset}\n%%EOF\n`;
+      flushText();
     },
   };
 }
