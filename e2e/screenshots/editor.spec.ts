@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import {
   emulateDevice,
   openApp,
+  reloadApp,
   saveScreenshot,
   saveScreenshotVariants,
   setSwitches,
@@ -51,7 +52,7 @@ test('Editor: tabs and styles', async ({ page }) => {
   await openTab(page, 'Frame');
   await saveScreenshotVariants(page, 'editor-frame');
   await page.getByRole('radio', { name: 'Portrait' }).click();
-  await saveScreenshot(page, 'editor-portrait');
+  await saveScreenshotVariants(page, 'editor-portrait');
 
   await openTab(page, 'Details');
   await getInput(page, 'Recipient name').click();
@@ -140,4 +141,20 @@ test('Editor: an own form', async ({ page }) => {
   await saveScreenshot(page, 'editor-form');
   await getButton(page, 'Cover areas of the form').click();
   await saveScreenshot(page, 'editor-form-masks');
+});
+
+test('Editor: a new batch and its draft', async ({ page }) => {
+  await openApp(page);
+  await getButton(page, 'New batch').click();
+  await getButton(page, 'Achievement').click();
+  await getButton(page, 'Use').click();
+  await saveScreenshot(page, 'editor-new-batch');
+  await tapCanvasText(page, 'subtitle');
+  await getInput(page, 'Subtitle').fill('{Award}');
+  await saveScreenshot(page, 'editor-column-placeholder');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Keep draft').click();
+  await reloadApp(page);
+  await page.getByRole('button', { name: /Achievement/ }).click();
+  await saveScreenshot(page, 'editor-restored-draft');
 });

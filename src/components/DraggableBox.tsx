@@ -83,9 +83,11 @@ function CornerHandle({
   });
   const position = useAnimatedStyle(() => {
     const { x, y, width, height } = liveBox.get();
+    // The handles of a thin box stay apart.
+    const halfHeight = Math.max(height * containerSize.height, HANDLE_SIZE + 2) / 2;
     return {
       left: (corner.x > 0 ? x + width : x) * containerSize.width - TARGET_SIZE / 2,
-      top: (corner.y > 0 ? y + height : y) * containerSize.height - TARGET_SIZE / 2,
+      top: (y + height / 2) * containerSize.height + corner.y * halfHeight - TARGET_SIZE / 2,
     };
   });
   return (

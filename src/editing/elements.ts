@@ -2,6 +2,7 @@ import { ASSET_KINDS, type AssetKind } from '../domain/assets';
 import type { Offset } from '../domain/boxEditing';
 import type { CertificateDesign } from '../domain/design';
 import { FIELD_IDS, WORDING_FIELD_IDS, type FieldId, type WordingFieldId } from '../domain/designOptions';
+import type { EditorTarget } from '../domain/editorDraft';
 import type { Box } from '../domain/geometry';
 import type { CertificateScene } from '../rendering/scene';
 
@@ -24,6 +25,13 @@ export function isWordingField(elementId: ElementId): elementId is WordingFieldI
 
 export function isTextField(elementId: ElementId): elementId is TextFieldId {
   return !isAssetKind(elementId) && elementId !== 'date' && elementId !== 'serial';
+}
+
+/** A batch takes its names from a list, and a template holds no values at all. */
+export function hasTextInput(elementId: ElementId, mode: EditorTarget['mode']): elementId is TextFieldId {
+  if (mode === 'editTemplate') return isWordingField(elementId);
+  if (elementId === 'name') return mode === 'newCertificate' || mode === 'correct';
+  return isTextField(elementId);
 }
 
 /** Returns undefined for an element that is not drawn. */

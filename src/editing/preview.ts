@@ -67,13 +67,13 @@ export function getActualValues(
 export function buildPreview(
   content: EditorContent,
   source: PreviewSource,
-  selectionHint?: FieldHint,
+  labelHints: FieldHint[] = [],
 ): EditorPreview {
   const { design } = content;
   const values = getActualValues(content, source);
   const { blanks } = loadLocale(design.language).templates;
   const candidateHints: FieldHint[] = [
-    ...(selectionHint ? [selectionHint] : []),
+    ...labelHints,
     { fieldId: 'name', text: blanks.name },
     { fieldId: 'organization', text: blanks.organization },
   ];
@@ -87,8 +87,11 @@ export function buildPreview(
   const shownValues = { ...values, ...shown.values };
   const scene = layoutCertificate(shown.design, shownValues);
 
+  // Every certificate of a batch or template gets a name, so that hint shows in its real colour.
+  const fadedHints = hints.filter(({ fieldId }) => source.isSingleCertificate || fieldId !== 'name');
+
   return {
-    scene: fadeHints(scene, hints),
+    scene: fadeHints(scene, fadedHints),
     values: shownValues,
     problems: [
       ...scene.overflowFieldIds.map((fieldId): FieldProblem => ({ kind: 'overflow', fieldId })),

@@ -2,11 +2,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CertificateDesign } from '../domain/design';
 import type { FieldId } from '../domain/designOptions';
 import type { EditorContent } from '../domain/editorDraft';
-import { isTextField, isWordingField, type ElementId, type TextFieldId } from '../editing/elements';
+import { hasTextInput, isWordingField, type ElementId, type TextFieldId } from '../editing/elements';
 import { getFieldText, getMaxTextLength, setFieldText } from '../editing/elementEdits';
 import { createHistory, recordEdit, redoEdit, undoEdit, type History } from '../editing/history';
 import { insertPlaceholder, type TextSelection } from '../editing/insertPlaceholder';
 import type { Clock } from '../platform/clock';
+import type { EditorSession } from '../services/editorSession';
 
 export const EDITOR_TABS = ['details', 'wording', 'frame', 'seals'] as const;
 export type EditorTab = (typeof EDITOR_TABS)[number];
@@ -59,7 +60,10 @@ function isSameContent(first: EditorContent, second: EditorContent): boolean {
   return JSON.stringify([first.values, first.design]) === JSON.stringify([second.values, second.design]);
 }
 
-export function createEditorStore(initialContent: EditorContent, clock: Clock): EditorStore {
+export function createEditorStore(
+  { initialContent, target }: Pick<EditorSession, 'initialContent' | 'target'>,
+  clock: Clock,
+): EditorStore {
   return createStore<EditorState>((set, get) => {
     function setHistory(history: History<EditorContent>): void {
       set({ history, hasChanges: !isSameContent(history.present, initialContent), selectionRequestId: null });
@@ -107,7 +111,7 @@ export function createEditorStore(initialContent: EditorContent, clock: Clock): 
       setTextSelection: (fieldId, selection) =>
         set({ textSelections: { ...get().textSelections, [fieldId]: selection }, selectionRequestId: null }),
       revealElement(elementId) {
-        if (!isTextField(elementId)) return get().startAdjusting(elementId);
+        if (!hasTextInput(elementId, target.mode)) return get().startAdjusting(elementId);
         set({
           selectedId: elementId,
           tab: getFieldTab(elementId),

@@ -124,3 +124,27 @@ test('a draft stored in the background is restored from Home after a restart', a
 
   expect(await screen.findByLabelText('Recipient name')).toHaveDisplayValue('Chloe Nguyen');
 });
+
+test('discarding on leaving deletes the stored draft', async () => {
+  const context = await renderUsedApp();
+  await startCertificate();
+  moveAppToBackground();
+
+  await pressButton('Back');
+  await pressButton('Discard draft');
+
+  expect(screen.queryByLabelText('Recipient name')).toBeNull();
+  expect(listEditorDrafts(context.database)).toEqual([]);
+});
+
+test('a correction returns to the certificate and keeps its serial', async () => {
+  const context = await renderUsedApp(1);
+  await pressButton(/Amara Okafor/);
+  await pressButton('Correct');
+  await fireEventAsync.changeText(await screen.findByLabelText('Recipient name'), 'Amara Obi');
+
+  await pressButton('Save correction');
+
+  expect(await screen.findByText('Correction saved')).toBeOnTheScreen();
+  expect(listLogEntries(context)).toEqual([{ serial: 'No. 2027-0001', recipientName: 'Amara Obi' }]);
+});

@@ -29,7 +29,7 @@ afterEach(() => jest.useRealTimers());
 
 function openEditor(params: EditorParams = NEW_CERTIFICATE) {
   const session = openEditorSession(context.database, params, DEFAULTS)!;
-  const store = createEditorStore(session.initialContent, context.clock);
+  const store = createEditorStore(session, context.clock);
   return {
     ...store.getState(),
     ...createDraftAutosave(context, session, store),

@@ -44,8 +44,9 @@ export function EditorFooter({ save, isCompact }: { save: EditorSave; isCompact:
   const { t } = useTranslation();
   const { mode } = useEditor().session.target;
   const isAdjusting = useEditorState((state) => state.isAdjusting);
+  const hasSelection = useEditorState(({ selectedId }) => selectedId !== null);
   const isWordingSelected = useEditorState(
-    ({ selectedId }) => selectedId !== null && isWordingField(selectedId),
+    ({ tab, selectedId }) => tab === 'wording' && selectedId !== null && isWordingField(selectedId),
   );
   const { stopAdjusting, selectElement } = useEditorActions();
 
@@ -59,7 +60,7 @@ export function EditorFooter({ save, isCompact }: { save: EditorSave; isCompact:
   const labelKey = isWordingSelected ? shortLabelKey : SAVE_LABEL_KEYS[mode];
   return (
     <>
-      {save.errorMessage && !isCompact && (
+      {save.errorMessage && !(isCompact && hasSelection) && (
         <Notice tone="danger" title={t('editor.saveFailed')} message={save.errorMessage} />
       )}
       <View style={styles.row}>

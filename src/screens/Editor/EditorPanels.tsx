@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { FormScrollView } from '../../components/FormScrollView';
 import { Notice } from '../../components/Notice';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { isTextField } from '../../editing/elements';
+import { hasTextInput, isTextField } from '../../editing/elements';
 import { useTranslation } from '../../hooks/useTranslation';
 import { EDITOR_TABS, getFieldTab, type EditorTab } from '../../stores/editorStore';
 import { SIZES, SPACING } from '../../theme';
-import { useDesign, useEditorActions, useEditorState, usePreview } from './editorContext';
+import { useDesign, useEditor, useEditorActions, useEditorState, usePreview } from './editorContext';
 import { describeProblem } from './labels';
 import { AdjustHeader } from './panels/AdjustHeader';
 import { AdjustPanel } from './panels/AdjustPanel';
@@ -49,10 +49,11 @@ function TabPanel({ tab, height }: { tab: EditorTab; height: number }): ReactEle
 /** Names an overflowing field, unless its own input is on `visibleTab` and says so already. */
 function OverflowNotice({ visibleTab }: { visibleTab: EditorTab | null }): ReactElement | null {
   const { t } = useTranslation();
+  const { mode } = useEditor().session.target;
   const { revealElement } = useEditorActions();
   const problem = usePreview().problems.find(
     ({ kind, fieldId }) =>
-      kind === 'overflow' && !(isTextField(fieldId) && getFieldTab(fieldId) === visibleTab),
+      kind === 'overflow' && !(hasTextInput(fieldId, mode) && getFieldTab(fieldId) === visibleTab),
   );
   if (!problem) return null;
   return (

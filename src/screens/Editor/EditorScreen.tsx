@@ -16,7 +16,7 @@ import { usePreviewBuilder } from './hooks/usePreviewBuilder';
 /** Starts where the user most likely continues. */
 function createEditor(session: EditorSession, clock: Clock): Editor {
   const { design, values } = session.initialContent;
-  const store = createEditorStore(session.initialContent, clock);
+  const store = createEditorStore(session, clock);
   const { openTab, revealElement } = store.getState();
   if (session.target.mode === 'editTemplate')
     openTab(design.background.kind === 'image' ? 'frame' : 'wording');

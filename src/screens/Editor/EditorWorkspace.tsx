@@ -19,14 +19,14 @@ export function EditorWorkspace(): ReactElement {
   const { t } = useTranslation();
   const { title, isRestored } = useEditor().session;
   const { isSideBySide, isCompact, canvasSize, formHeight } = useWorkspaceLayout(usePreview().scene);
-  const paddingHorizontal = useSidePadding(true);
+  const paddingHorizontal = useSidePadding(isSideBySide);
   const exit = useEditorExit();
   const save = useEditorSave(exit.endSession);
   return (
     <ScreenLayout
       title={title}
       overline={isRestored ? t('editor.draft') : undefined}
-      isWide
+      isWide={isSideBySide}
       actions={<EditorActionButtons onDiscard={exit.discardDraft} />}
       footer={<EditorFooter save={save} isCompact={isCompact} />}
     >

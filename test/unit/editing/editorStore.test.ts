@@ -4,9 +4,10 @@ import { createFakeClock } from '../../fakes/fakeSystem';
 import { buildDesign, buildDraftValues } from '../../support/factories';
 import { TEST_TIME } from '../../support/testTime';
 
-function createEditor() {
+function createEditor(mode: 'newCertificate' | 'newBatch' = 'newCertificate') {
   const clock = createFakeClock(TEST_TIME);
-  const store = createEditorStore({ design: buildDesign(), values: buildDraftValues({ name: '' }) }, clock);
+  const initialContent = { design: buildDesign(), values: buildDraftValues({ name: '' }) };
+  const store = createEditorStore({ initialContent, target: { mode, templateId: 'achievement' } }, clock);
   return { clock, store, actions: store.getState(), getContent: () => store.getState().history.present };
 }
 
@@ -95,6 +96,14 @@ test('revealing a wording field opens its tab and requests its focus', () => {
   actions.revealElement('body');
 
   expect(store.getState()).toMatchObject({ tab: 'wording', selectedId: 'body', focusRequestId: 'body' });
+});
+
+test('revealing the name of a batch opens the style panel, because it has no input', () => {
+  const { actions, store } = createEditor('newBatch');
+
+  actions.revealElement('name');
+
+  expect(store.getState()).toMatchObject({ isAdjusting: true, focusRequestId: null });
 });
 
 test('revealing a seal opens the position panel', () => {

@@ -23,7 +23,7 @@ test('an empty name is previewed with a hint', () => {
 
 test('an empty selected field is drawn, so that it can be positioned', () => {
   expect(
-    buildPreview(buildContent(''), SINGLE, { fieldId: 'group', text: 'Group' }).scene.fields,
+    buildPreview(buildContent(''), SINGLE, [{ fieldId: 'group', text: 'Group' }]).scene.fields,
   ).toHaveProperty('group');
 });
 

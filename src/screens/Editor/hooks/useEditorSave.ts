@@ -111,6 +111,7 @@ export function useEditorSave(onSaved: () => void): EditorSave {
     },
     (error) => {
       Keyboard.dismiss();
+      store.getState().selectElement(null);
       setErrorMessage(describeError(error));
     },
   );

@@ -28,7 +28,6 @@ export function useWorkspaceLayout(page: Size): WorkspaceLayout {
   const windowSize = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
-  const contentWidth = useContentWidth(true);
   const freeHeight = windowSize.height - top - Math.max(bottom, keyboardHeight) - BARS_HEIGHT;
 
   // An upright tablet shows a landscape page much larger above the form than beside it.
@@ -37,6 +36,7 @@ export function useWorkspaceLayout(page: Size): WorkspaceLayout {
   const isCompact = !isSideBySide && (keyboardHeight > 0 || windowSize.height < MIN_REGULAR_WINDOW_HEIGHT);
   const { maxCanvasFraction, minFormHeight } = isCompact ? COMPACT_LIMITS : REGULAR_LIMITS;
 
+  const contentWidth = useContentWidth(isSideBySide);
   const width = isSideBySide ? contentWidth - SIDE_PANEL_WIDTH - SIZES.gutter : contentWidth;
   const maxHeight = isSideBySide
     ? freeHeight - SIZES.gutter

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, type TextInput } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { PressableSurface } from '../../../components/PressableSurface';
@@ -49,6 +49,8 @@ export function FieldInput({ fieldId, nextFieldId, isOptional, inputHeight }: Fi
   const { typeText, selectElement, setTextSelection, clearFocusRequest, revealElement, startAdjusting } =
     useEditorActions();
   const note = useFieldNote(fieldId, text);
+  // A native input ignores `focus()` until it is attached to a window, and `autoFocus` waits for that.
+  const [isFocusedOnMount] = useState(isFocusRequested);
   const isBody = fieldId === 'body';
 
   useEffect(() => {
@@ -77,6 +79,7 @@ export function FieldInput({ fieldId, nextFieldId, isOptional, inputHeight }: Fi
       label={getElementLabel(t, fieldId)}
       placeholder={isOptional ? t('editor.optional') : undefined}
       value={text}
+      autoFocus={isFocusedOnMount}
       selection={requestedSelection}
       maxLength={getMaxTextLength(fieldId)}
       multiline={isBody}

@@ -8,7 +8,7 @@ import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { Sheet } from '../../../components/sheets/Sheet';
 import type { ImageBackground, Mask } from '../../../domain/design';
-import { FIELD_IDS } from '../../../domain/designOptions';
+import { FIELD_IDS, type FieldId } from '../../../domain/designOptions';
 import { overrideField } from '../../../editing/elementEdits';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { useDesign, useEditorActions } from '../editorContext';
@@ -21,9 +21,14 @@ const HIDEABLE_FIELD_IDS = FIELD_IDS.filter((fieldId) => fieldId !== 'name');
 export function FormPanel({ background }: { background: ImageBackground }): ReactElement {
   const { t } = useTranslation();
   const { fieldOverrides } = useDesign();
-  const { editDesign, startAdjusting } = useEditorActions();
+  const { editDesign, selectElement, startAdjusting } = useEditorActions();
   const [isMaskEditorOpen, setIsMaskEditorOpen] = useState(false);
   const closeMaskEditor = (): void => setIsMaskEditorOpen(false);
+
+  function showField(fieldId: FieldId, isShown: boolean): void {
+    editDesign((design) => overrideField(design, fieldId, { isHidden: !isShown }));
+    selectElement(isShown ? fieldId : null);
+  }
 
   function changeMasks(masks: Mask[]): void {
     editDesign((design) => ({ ...design, background: { ...background, masks } }), 'masks');
@@ -49,9 +54,7 @@ export function FormPanel({ background }: { background: ImageBackground }): Reac
             key={fieldId}
             title={getElementLabel(t, fieldId)}
             isChecked={!fieldOverrides[fieldId]?.isHidden}
-            onChange={(isShown) =>
-              editDesign((design) => overrideField(design, fieldId, { isHidden: !isShown }))
-            }
+            onChange={(isShown) => showField(fieldId, isShown)}
           />
         ))}
       </RowGroup>

@@ -43,7 +43,7 @@ export function OptionStrip<Option>({
   const styles = useStyles();
   const { t } = useTranslation();
   const itemWidth = optionWidth + 2 * RING_INSET;
-  const visibleCount = Math.ceil(useContentWidth(true) / itemWidth);
+  const visibleCount = Math.ceil(useContentWidth() / itemWidth);
   const [initialIndex] = useState(() =>
     getInitialIndex(options.indexOf(value), options.length, visibleCount),
   );
