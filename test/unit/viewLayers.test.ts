@@ -34,3 +34,9 @@ test('getTextFrame pads a swash at the aligned edge with no-break spaces', () =>
 
   expect(getTextFrame(line, 1).text).toBe('\u00a0\u00a0\u00a0jo');
 });
+
+test('getTextFrame adds a direction mark to an RTL line that starts with a Latin word', () => {
+  const line = buildTextLine({ text: 'Riverside في', faceId: 'arabic', direction: 'rtl' });
+
+  expect(getTextFrame(line, 1).text).toBe('\u200fRiverside في');
+});

@@ -2,6 +2,7 @@ import type { Box } from '../../domain/geometry';
 import type { TextLine } from '../scene';
 import { ALIGNMENT_FRACTIONS, getLineAnchorX } from '../text/lineAnchor';
 import { measureOverhangs, measureText } from '../text/measureText';
+import { getTextDirection } from '../text/scripts';
 
 /** The content and the box, in points, of the `Text` element that draws a line. */
 export interface TextFrame {
@@ -10,6 +11,7 @@ export interface TextFrame {
 }
 
 const NO_BREAK_SPACE = '\u00a0';
+const DIRECTION_MARKS = { ltr: '\u200e', rtl: '\u200f' };
 
 // A Text clips to its bounds and wraps at its width, so the frame is much larger than the line.
 const FRAME_HEIGHT_EM = 2.4;
@@ -23,6 +25,11 @@ function getSwashPadding({ text, faceId, align, direction }: TextLine): string {
   return NO_BREAK_SPACE.repeat(Math.ceil(overhang / measureText(NO_BREAK_SPACE, faceId)));
 }
 
+/** Android ignores `writingDirection` and takes the direction from the first strong character of the line. */
+function addDirectionMark({ text, direction }: TextLine): string {
+  return getTextDirection(text) === direction ? text : DIRECTION_MARKS[direction] + text;
+}
+
 function measureWidth(text: string, { faceId, fontSize, letterSpacing }: TextLine): number {
   return measureText(text, faceId) * fontSize + text.length * letterSpacing;
 }
@@ -30,7 +37,8 @@ function measureWidth(text: string, { faceId, fontSize, letterSpacing }: TextLin
 /** `pixelSize` is one device pixel in points: a platform may round each advance up by that much. */
 export function getTextFrame(line: TextLine, pixelSize: number): TextFrame {
   const padding = getSwashPadding(line);
-  const text = line.align === 'left' ? padding + line.text : line.text + padding;
+  const markedText = addDirectionMark(line);
+  const text = line.align === 'left' ? padding + markedText : markedText + padding;
   const paddingWidth = measureWidth(padding, line);
   const anchorX = getLineAnchorX(line) + (line.align === 'left' ? -paddingWidth : paddingWidth);
 
