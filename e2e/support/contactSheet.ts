@@ -1,9 +1,6 @@
-import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
-import { getFaceFilePath } from '../../scripts/faceFiles';
-import { buildCertificateHtml } from '../../src/rendering/buildCertificateHtml';
 import type { Scene } from '../../src/rendering/scene';
-import { listSceneResources } from '../../src/rendering/sceneResources';
+import { buildPrintDocument } from './printDocument';
 
 const GAP = 20;
 
@@ -25,14 +22,8 @@ function buildSheetCss(sceneRows: Scene[][], sheetWidth: number): string {
 /** Shows the print HTML of the scenes as rows of pages, for a full-page screenshot. */
 export async function showContactSheet(page: Page, sceneRows: Scene[][], sheetWidth: number): Promise<void> {
   const scenes = sceneRows.flat();
-  const fontBase64ByFaceId = Object.fromEntries(
-    listSceneResources(scenes).faceIds.map((faceId) => [
-      faceId,
-      readFileSync(getFaceFilePath(faceId), 'base64'),
-    ]),
-  );
   await page.setViewportSize({ width: sheetWidth, height: 200 });
-  await page.setContent(buildCertificateHtml(scenes, { fontBase64ByFaceId, imageDataUriByPath: {} }));
+  await page.setContent(buildPrintDocument(scenes));
   await page.addStyleTag({ content: buildSheetCss(sceneRows, sheetWidth) });
   await page.evaluate(() => document.fonts.ready);
 }
