@@ -15,7 +15,10 @@ export type EditorTarget =
   | { mode: 'correct'; certificateId: string };
 
 export type EditorParams =
-  EditorTarget | { mode: 'makeAnother'; certificateId: string } | { mode: 'resumeDraft'; draftId: string };
+  | EditorTarget
+  | { mode: 'editTemplate'; templateId: string; initialTab: 'seals' }
+  | { mode: 'makeAnother'; certificateId: string }
+  | { mode: 'resumeDraft'; draftId: string };
 
 /** The JSON in the `content` column of `drafts`. */
 export interface EditorDraft extends EditorContent {

@@ -52,15 +52,15 @@ function readDraft(database: Database, draftId: string): SessionSource | null {
 
 function readTemplate(
   database: Database,
-  target: Extract<EditorTarget, { templateId: string }>,
+  { mode, templateId }: Extract<EditorTarget, { templateId: string }>,
   { language, paper, now }: SessionDefaults,
 ): SessionSource | null {
-  const listing = findTemplateListing(database, target.templateId, language, paper);
+  const listing = findTemplateListing(database, templateId, language, paper);
   if (!listing) return null;
   const organization = getPrefilledOrganization(getSettings(database));
   return {
-    draftId: target.mode === 'editTemplate' ? target.templateId : generateId(),
-    target,
+    draftId: mode === 'editTemplate' ? templateId : generateId(),
+    target: { mode, templateId },
     title: listing.name,
     initialContent: { design: listing.design, values: { ...createEmptyValues(now), organization } },
   };
@@ -90,11 +90,13 @@ function readCertificate(
   const values = { name, group, organization, date, signerName, extra };
   if (params.mode === 'correct')
     return { draftId: id, target: params, title, initialContent: { design, values } };
+  // The extra columns describe the earlier recipient.
+  const emptyExtra = Object.fromEntries(Object.keys(extra).map((columnName) => [columnName, '']));
   return {
     draftId: generateId(),
     target: { mode: 'newCertificate', templateId },
     title,
-    initialContent: { design, values: { ...values, name: '', date: toCalendarDate(now) } },
+    initialContent: { design, values: { ...values, name: '', date: toCalendarDate(now), extra: emptyExtra } },
   };
 }
 

@@ -11,6 +11,7 @@ import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useStackNavigation } from '../../navigation/routes';
 import { createCustomTemplate } from '../../services/customTemplates';
+import { redactDesign } from '../../services/templateFile/redactDesign';
 import { useEditor, useEditorActions, useEditorState } from './editorContext';
 
 /** In a narrower window, Redo moves to the menu to leave room for the title. */
@@ -29,9 +30,11 @@ export function EditorActionButtons({ onDiscard }: { onDiscard: () => void }): R
   const [isNamePromptOpen, setIsNamePromptOpen] = useState(false);
   const hasRedoButton = useWindowDimensions().width >= MIN_REDO_BUTTON_WINDOW_WIDTH;
   const { design } = present;
+  const values = getActualValues(present, session);
 
   function saveAsTemplate(name: string): void {
-    createCustomTemplate(database, { name, design }, clock.getTime());
+    const redacted = redactDesign(database, { name, design, values });
+    createCustomTemplate(database, { name, design: redacted.design }, clock.getTime());
     showToast('success', t('editor.templateSaved'));
   }
 
@@ -39,7 +42,7 @@ export function EditorActionButtons({ onDiscard }: { onDiscard: () => void }): R
     navigation.navigate('ShareTemplate', {
       name: session.title,
       design,
-      values: getActualValues(present, session),
+      values,
     });
   }
 

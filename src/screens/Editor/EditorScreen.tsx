@@ -14,11 +14,12 @@ import { EditorWorkspace } from './EditorWorkspace';
 import { usePreviewBuilder } from './hooks/usePreviewBuilder';
 
 /** Starts where the user most likely continues. */
-function createEditor(session: EditorSession, clock: Clock): Editor {
+function createEditor(session: EditorSession, params: EditorParams, clock: Clock): Editor {
   const { design, values } = session.initialContent;
   const store = createEditorStore(session, clock);
   const { openTab, revealElement } = store.getState();
-  if (session.target.mode === 'editTemplate')
+  if ('initialTab' in params) openTab(params.initialTab);
+  else if (session.target.mode === 'editTemplate')
     openTab(design.background.kind === 'image' ? 'frame' : 'wording');
   if (session.isSingleCertificate && values.name === '') revealElement('name');
   return { session, store };
@@ -42,7 +43,7 @@ function SessionEditor({ params }: { params: EditorParams }): ReactElement {
   const paper = useDefaultPaper();
   const [editor] = useState(() => {
     const session = openEditorSession(database, params, { language, paper, now: clock.getTime() });
-    return session && createEditor(session, clock);
+    return session && createEditor(session, params, clock);
   });
 
   if (!editor) {

@@ -57,7 +57,9 @@ export function FramePanel({ patternId }: { patternId: PatternId }): ReactElemen
           value={design.frameId}
           getChanges={getFrameChanges}
         />
+        {/* A frame brings its own palette, and the key scrolls that one into view. */}
         <OptionStrip
+          key={design.frameId}
           label={t('editor.palettes')}
           options={PALETTE_IDS}
           value={design.paletteId}
