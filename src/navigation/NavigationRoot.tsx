@@ -1,7 +1,14 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  StackActions,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SheetHost } from '../components/sheets/SheetHost';
+import { useServiceContext } from '../hooks/useServiceContext';
 import { useTranslation } from '../hooks/useTranslation';
 import { useColors } from '../theme';
 import { RootStack } from './RootStack';
@@ -16,9 +23,24 @@ export function NavigationRoot(): ReactElement {
     return { ...baseTheme, colors: { ...baseTheme.colors, background } };
   }, [isDark, background]);
 
+  const { appLinks } = useServiceContext();
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  useEffect(() => {
+    if (!isReady) return;
+    return appLinks.subscribeToIncomingFiles((uri) =>
+      navigationRef.dispatch(StackActions.push('ImportTemplate', { uri })),
+    );
+  }, [isReady, appLinks, navigationRef]);
+
   return (
     <View style={{ flex: 1, backgroundColor: background }}>
-      <NavigationContainer theme={theme} direction={direction}>
+      <NavigationContainer
+        theme={theme}
+        direction={direction}
+        ref={navigationRef}
+        onReady={() => setIsReady(true)}
+      >
         <SheetHost>
           <RootStack />
         </SheetHost>

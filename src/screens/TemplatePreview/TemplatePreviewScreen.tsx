@@ -82,6 +82,16 @@ function TemplateDetails({
         </AppText>
       </View>
       <RowGroup>
+        {category === 'myForms' && Object.values(design.slots).every(({ asset }) => asset === null) && (
+          <ListRow
+            icon="ribbon-outline"
+            title={t('templates.addAssets')}
+            subtitle={t('templates.addAssetsHint')}
+            onPress={() =>
+              navigation.navigate('Editor', { mode: 'editTemplate', templateId: id, initialTab: 'seals' })
+            }
+          />
+        )}
         <ListRow
           icon="share-outline"
           title={t('common.shareTemplate')}

@@ -1,0 +1,42 @@
+import { captureDownload, expect, openApp, test } from './support';
+import { getButton } from './support/editor';
+import { confirmFormReview, openShareTemplateOfNewForm } from './support/templateSharing';
+
+/** Inside the first mask that "Cover an area" adds, in fractions of the page. The form prints a name there. */
+const MASKED_AREA = { x: 0.32, y: 0.44, width: 0.36, height: 0.08 };
+
+/** Shares the file, and returns the difference between the lightest and the darkest pixel of MASKED_AREA. */
+async function measureSharedContrast(page) {
+  const { bytes } = await captureDownload(page, () => getButton(page, 'Share template file').click());
+  return page.evaluate(
+    async ([base64, area]) => {
+      const bitmap = await createImageBitmap(await (await fetch(`data:;base64,${base64}`)).blob());
+      const { width, height } = bitmap;
+      const canvas = new OffscreenCanvas(width, height).getContext('2d');
+      canvas.drawImage(bitmap, 0, 0);
+      const { data } = canvas.getImageData(
+        area.x * width,
+        area.y * height,
+        area.width * width,
+        area.height * height,
+      );
+      const redLevels = new Set(data.filter((_, index) => index % 4 === 0));
+      return Math.max(...redLevels) - Math.min(...redLevels);
+    },
+    [JSON.parse(bytes.toString()).design.background.jpegBase64, MASKED_AREA],
+  );
+}
+
+test('pixels under a mask are absent from the shared background', async ({ page }) => {
+  await openApp(page);
+  await openShareTemplateOfNewForm(page);
+  await getButton(page, 'Check the form').click();
+  await confirmFormReview(page);
+  expect(await measureSharedContrast(page)).toBeGreaterThan(100);
+
+  await page.getByRole('button', { name: /^Scanned form/ }).click();
+  await getButton(page, 'Cover an area').click();
+  await confirmFormReview(page);
+
+  expect(await measureSharedContrast(page)).toBeLessThanOrEqual(2);
+});
