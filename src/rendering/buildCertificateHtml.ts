@@ -1,5 +1,5 @@
 import type { Box, Size } from '../domain/geometry';
-import { buildElement } from './html/markup';
+import { buildElement, escapeHtml } from './html/markup';
 import { buildShapesMarkup } from './html/shapeMarkup';
 import { createSvgDefinitions, type SvgDefinitions } from './html/svgDefinitions';
 import { buildLineMarkup } from './html/textMarkup';
@@ -13,6 +13,8 @@ export interface HtmlResources {
   imageDataUriByPath: Record<string, string>;
   /** A picture of the whole page, drawn on every page in place of `backdropLayers`. */
   backdropDataUri?: string;
+  /** Becomes the title in the metadata of the PDF. */
+  title?: string;
 }
 
 interface DocumentContext {
@@ -133,5 +135,6 @@ export function buildCertificateHtml(scenes: Scene[], resources: HtmlResources):
   );
   const { faceIds } = listSceneResources(scenes, { hasSharedBackdrop: Boolean(resources.backdropDataUri) });
   const css = faceIds.map((faceId) => buildFontFaceRule(faceId, resources)).join('') + PAGE_CSS;
-  return `<!DOCTYPE html><html><head><meta charset="utf-8"><style>${css}</style></head><body>${pages.join('')}</body></html>`;
+  const title = buildElement('title', {}, escapeHtml(resources.title ?? ''));
+  return `<!DOCTYPE html><html><head><meta charset="utf-8">${title}<style>${css}</style></head><body>${pages.join('')}</body></html>`;
 }

@@ -83,6 +83,12 @@ describe('buildCertificateHtml', () => {
     expect(buildLineHtml({ text: 'O’Brien & <Co>' })).toContain('>O’Brien &amp; &lt;Co&gt;</text>');
   });
 
+  test('escapes the title', () => {
+    expect(buildCertificateHtml([SCENE], { ...RESOURCES, title: '<Co>' })).toContain(
+      '<title>&lt;Co&gt;</title>',
+    );
+  });
+
   test('escapes attribute values', () => {
     expect(buildLineHtml({ color: '"><b>' })).toContain('fill="&quot;&gt;&lt;b&gt;"');
   });
