@@ -12,5 +12,14 @@ jest.mock('react-native/Libraries/Components/View/View', () => ({
   default: require('./fakes/LaidOutView').LaidOutView,
 }));
 
+// Beside Node's Buffer, the library takes Expo's UTF-8-only TextDecoder for a native one. Hermes has no Buffer.
+jest.mock('@exodus/bytes/encoding.js', () => {
+  const nodeBuffer = globalThis.Buffer;
+  Reflect.deleteProperty(globalThis, 'Buffer');
+  const library = jest.requireActual('@exodus/bytes/encoding.js');
+  globalThis.Buffer = nodeBuffer;
+  return library;
+});
+
 // A screen is loaded, and so transformed, on its first use, which can exceed the default timeout of one second.
 configure({ asyncUtilTimeout: 15_000 });
