@@ -10,10 +10,11 @@ interface SearchFieldProps {
   /** Also the accessibility label. */
   placeholder: string;
   value: string;
+  autoFocus?: boolean;
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ placeholder, value, onChangeText }: SearchFieldProps): ReactElement {
+export function SearchField({ placeholder, value, autoFocus, onChangeText }: SearchFieldProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const { t, direction } = useTranslation();
@@ -29,6 +30,7 @@ export function SearchField({ placeholder, value, onChangeText }: SearchFieldPro
         value={value}
         onChangeText={onChangeText}
         maxLength={MAX_NAME_LENGTH}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

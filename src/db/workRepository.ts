@@ -1,4 +1,7 @@
+import type { Batch } from '../domain/records';
 import type { Database } from './database';
+
+export type BatchListing = Pick<Batch, 'id' | 'title' | 'createdAt'>;
 
 export interface WorkReference {
   kind: 'certificate' | 'batch';
@@ -25,5 +28,12 @@ export function listBatchReferences(database: Database, limit: number): WorkRefe
   return database.selectRows<WorkReference>(
     `SELECT 'batch' AS kind, id FROM batches ORDER BY createdAt DESC, rowid DESC LIMIT ?`,
     [limit],
+  );
+}
+
+/** Returns every batch but the drafts, newest first. */
+export function listGeneratedBatches(database: Database): BatchListing[] {
+  return database.selectRows<BatchListing>(
+    `SELECT id, title, createdAt FROM batches WHERE status != 'draft' ORDER BY createdAt DESC, rowid DESC`,
   );
 }

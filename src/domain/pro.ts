@@ -1,3 +1,4 @@
+import { AppError } from './errors';
 import { DEFAULT_SERIAL_FORMAT, type SerialFormat } from './serial';
 import type { Settings } from './settings';
 
@@ -18,6 +19,15 @@ export function isProActive(settings: Settings, now: Date): boolean {
 export function isFeatureAllowed(feature: ProFeature, settings: Settings, now: Date): boolean {
   if (feature === 'nextBatch' && settings.nextBatchUses < FREE_NEXT_BATCH_COUNT) return true;
   return isProActive(settings, now);
+}
+
+/** Throws `proRequired`. */
+export function assertFeatureAllowed(feature: ProFeature, settings: Settings, now: Date): void {
+  if (isFeatureAllowed(feature, settings, now)) return;
+  throw new AppError(
+    'proRequired',
+    `${feature} requires an active plan, proEntitlement is ${settings.proEntitlement}`,
+  );
 }
 
 /** Returns the format for new serials. The stored prefix and suffix apply only while Pro is active. */

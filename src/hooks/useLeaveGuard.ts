@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useConfirmation } from '../components/sheets/useConfirmation';
-import { useTranslation } from './useTranslation';
+import { useDiscardConfirmation } from '../components/sheets/useDiscardConfirmation';
 
 /**
  * Asks before the screen is left while `hasUnsavedWork`. `message` says what would be lost.
@@ -9,20 +8,11 @@ import { useTranslation } from './useTranslation';
  */
 export function useLeaveGuard(hasUnsavedWork: boolean, message: string): () => void {
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
-  const { t } = useTranslation();
+  const confirmDiscard = useDiscardConfirmation();
   const isLeavingAllowed = useRef(false);
 
   usePreventRemove(hasUnsavedWork, async ({ data }) => {
-    const isConfirmed =
-      isLeavingAllowed.current ||
-      (await requestConfirmation({
-        title: t('common.discardTitle'),
-        message,
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.keepEditing'),
-        isDestructive: true,
-      }));
+    const isConfirmed = isLeavingAllowed.current || (await confirmDiscard(message));
     if (isConfirmed) navigation.dispatch(data.action);
   });
 

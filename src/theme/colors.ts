@@ -115,3 +115,11 @@ export const DARK_COLORS: ThemeColors = {
   pageShadow: '0 4px 14px #00000066',
   accentShadow: '0 8px 20px #00000040',
 };
+
+/** Ceremony is dark in both themes. */
+export const CEREMONY_COLORS = {
+  backgroundCenter: '#312E81',
+  backgroundEdge: '#0F172A',
+  name: '#FFFFFF',
+  group: '#EBCB7F',
+} as const;

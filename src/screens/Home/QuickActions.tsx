@@ -2,22 +2,15 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { useCardStyle } from '../../components/Card';
-import { Icon, type IconName } from '../../components/Icon';
-import { IconTile } from '../../components/IconTile';
+import { Icon } from '../../components/Icon';
 import { PressableSurface } from '../../components/PressableSurface';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { TemplatePurpose } from '../../navigation/routes';
 import { COMPACT_FONT_SCALE, createThemedStyles, RADII, SIZES, SPACING, useColors } from '../../theme';
+import { ActionCard } from './ActionCard';
+import { NextBatchCard } from './NextBatchCard';
 import { ShowcaseCertificate } from './ShowcaseCertificate';
-
-interface ActionCardProps {
-  icon: IconName;
-  title: string;
-  subtitle: string;
-  onPress: () => void;
-}
 
 const MAX_SHOWCASE_WIDTH = 240;
 
@@ -52,21 +45,6 @@ function NewCertificateCard({ onPress }: { onPress: () => void }): ReactElement 
   );
 }
 
-function ActionCard({ icon, title, subtitle, onPress }: ActionCardProps): ReactElement {
-  const styles = useStyles();
-  return (
-    <PressableSurface aria-label={title} onPress={onPress} style={[useCardStyle(), styles.card]}>
-      <IconTile icon={icon} />
-      <View>
-        <AppText variant="bodyStrong">{title}</AppText>
-        <AppText variant="detail" tone="secondary" numberOfLines={3}>
-          {subtitle}
-        </AppText>
-      </View>
-    </PressableSurface>
-  );
-}
-
 export function QuickActions({ onCreate }: { onCreate: (purpose: TemplatePurpose) => void }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -80,6 +58,7 @@ export function QuickActions({ onCreate }: { onCreate: (purpose: TemplatePurpose
           subtitle={t('home.newBatchHint')}
           onPress={() => onCreate('batch')}
         />
+        <NextBatchCard onCreateBatch={() => onCreate('batch')} />
       </View>
     </>
   );
@@ -112,5 +91,4 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.onAccent,
   },
   cards: { flexDirection: 'row', gap: SPACING.md },
-  card: { flex: 1, gap: SPACING.sm, padding: 14 },
 }));

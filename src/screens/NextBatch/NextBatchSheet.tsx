@@ -1,0 +1,62 @@
+import { useState, type ReactElement } from 'react';
+import { Sheet } from '../../components/sheets/Sheet';
+import type { BatchListing } from '../../db/workRepository';
+import { yieldToEventLoop } from '../../domain/progress';
+import { useAction } from '../../hooks/useAction';
+import { useProErrorHandler } from '../../hooks/useProErrorHandler';
+import { useServiceContext } from '../../hooks/useServiceContext';
+import { useTranslation } from '../../hooks/useTranslation';
+import { useStackNavigation } from '../../navigation/routes';
+import type { NextBatchRequest } from '../../services/nextBatch';
+import { NextBatchForm } from './NextBatchForm';
+import { SourceSheet } from './SourceSheet';
+
+type NextBatchService = typeof import('../../services/nextBatch');
+
+interface NextBatchSheetProps {
+  /** At least one batch. The first is the default. */
+  sources: BatchListing[];
+  onClose: () => void;
+}
+
+/** It is open for as long as it is mounted. */
+export function NextBatchSheet({ sources, onClose }: NextBatchSheetProps): ReactElement {
+  const { database, clock } = useServiceContext();
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const [source, setSource] = useState(sources[0]);
+  const [isChoosingSource, setIsChoosingSource] = useState(false);
+  const reportError = useProErrorHandler('nextBatch', onClose);
+
+  const creation = useAction(async (request: NextBatchRequest) => {
+    await yieldToEventLoop();
+    // Home imports this sheet, and the service imports the roster readers, which start-up does not need.
+    const { createNextBatch } = require('../../services/nextBatch') as NextBatchService;
+    const draft = createNextBatch(database, request, clock.getTime());
+    onClose();
+    navigation.navigate('BatchImport', { batchId: draft.id });
+  }, reportError);
+
+  function chooseSource(chosenSource: BatchListing): void {
+    setSource(chosenSource);
+    setIsChoosingSource(false);
+  }
+
+  return (
+    <>
+      <Sheet isOpen title={t('common.nextBatch')} onClose={onClose}>
+        <NextBatchForm
+          source={source}
+          creation={creation}
+          onChangeSource={sources.length > 1 ? () => setIsChoosingSource(true) : undefined}
+        />
+      </Sheet>
+      <SourceSheet
+        isOpen={isChoosingSource}
+        sources={sources}
+        onChoose={chooseSource}
+        onClose={() => setIsChoosingSource(false)}
+      />
+    </>
+  );
+}
