@@ -11,10 +11,10 @@ const REPLACED_TABLE_NAMES = BACKUP_TABLE_NAMES.filter((tableName) => tableName 
 const IMAGE_COLUMNS = { assets: 'artwork', templates: 'design', designs: 'design', drafts: 'content' };
 
 /** Gives `task` the schema name of an empty staging database, and detaches it however `task` ends. */
-export async function runWithStagingDatabase(
+export async function runWithStagingDatabase<Result>(
   database: Database,
-  task: (schemaName: string) => Promise<void>,
-): Promise<void> {
+  task: (schemaName: string) => Promise<Result>,
+): Promise<Result> {
   const schemaName = `staging_${generateId()}`;
   database.executeScript(`ATTACH DATABASE ':memory:' AS ${schemaName}`);
   try {
@@ -25,7 +25,7 @@ export async function runWithStagingDatabase(
       );
       database.executeScript(sql.replace('CREATE TABLE ', `CREATE TABLE ${schemaName}.`));
     }
-    await task(schemaName);
+    return await task(schemaName);
   } finally {
     database.executeScript(`DETACH DATABASE ${schemaName}`);
   }

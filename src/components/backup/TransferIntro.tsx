@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles, RADII, SIZES, SPACING } from '../../theme';
 import { AppText } from '../AppText';
 import { BrandMark } from '../BrandMark';
@@ -14,10 +14,13 @@ interface TransferIntroProps {
 }
 
 const DOT_OPACITIES = [0.25, 0.5, 0.75];
+/** In a shorter window, the picture would push the controls out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 640;
 
 /** A heading under a picture of data that moves between a phone and a backup file. */
 export function TransferIntro({ direction, title, message }: TransferIntroProps): ReactElement {
   const styles = useStyles();
+  const { width, height } = useWindowDimensions();
   const phone: ReactNode = (
     <View style={styles.phone}>
       <View style={styles.phoneBar} />
@@ -31,17 +34,19 @@ export function TransferIntro({ direction, title, message }: TransferIntroProps)
     </Card>
   );
   return (
-    <View style={styles.intro}>
-      <View aria-hidden style={styles.illustration}>
-        {direction === 'toFile' ? phone : file}
-        <View style={styles.arrow}>
-          {DOT_OPACITIES.map((opacity) => (
-            <View key={opacity} style={[styles.dot, { opacity }]} />
-          ))}
-          <Icon name="arrow-forward" tone="accent" size={SPACING.xl} />
+    <View style={[styles.intro, width >= SIZES.tabletWidth && styles.tabletIntro]}>
+      {height >= MIN_ILLUSTRATED_HEIGHT && (
+        <View aria-hidden style={styles.illustration}>
+          {direction === 'toFile' ? phone : file}
+          <View style={styles.arrow}>
+            {DOT_OPACITIES.map((opacity) => (
+              <View key={opacity} style={[styles.dot, { opacity }]} />
+            ))}
+            <Icon name="arrow-forward" tone="accent" size={SPACING.xl} />
+          </View>
+          {direction === 'toFile' ? file : phone}
         </View>
-        {direction === 'toFile' ? file : phone}
-      </View>
+      )}
       <AppText role="heading" variant="subtitle" isCentered>
         {title}
       </AppText>
@@ -61,6 +66,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.sm,
   },
+  tabletIntro: { flexGrow: 0, marginVertical: SPACING.xxxl },
   illustration: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, marginBottom: SPACING.md },
   phone: {
     width: 76,

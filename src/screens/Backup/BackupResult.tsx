@@ -1,13 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { ContentSummary } from '../../components/backup/ContentSummary';
 import { Button } from '../../components/Button';
 import { DeliveryButtons } from '../../components/DeliveryButtons';
-import { DetailRow } from '../../components/DetailRow';
 import { ScrollLayout } from '../../components/layouts/ScrollLayout';
-import { ListRow } from '../../components/ListRow';
-import { RowGroup } from '../../components/RowGroup';
 import { EmptyView } from '../../components/states/EmptyView';
-import { CONTENT_KINDS } from '../../domain/backup/contentCounts';
 import { BYTES_PER_MEGABYTE } from '../../domain/limits';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { BackupFile } from '../../services/backup/createBackup';
@@ -42,18 +39,12 @@ export function BackupResult({ file }: { file: BackupFile }): ReactElement {
       ) : (
         <EmptyView icon="archive-outline" title={t('backup.readyTitle')} message={t('backup.readyMessage')} />
       )}
-      <RowGroup>
-        <ListRow
-          icon={file.isEncrypted ? 'lock-closed-outline' : 'lock-open-outline'}
-          title={file.fileName}
-          subtitle={fileDescription}
-        />
-        {CONTENT_KINDS.filter((kind) => file.counts[kind] > 0).map((kind) => (
-          <DetailRow key={kind} label={t(`backup.contents.${kind}`)}>
-            {String(file.counts[kind])}
-          </DetailRow>
-        ))}
-      </RowGroup>
+      <ContentSummary
+        icon={file.isEncrypted ? 'lock-closed-outline' : 'lock-open-outline'}
+        title={file.fileName}
+        subtitle={fileDescription}
+        counts={file.counts}
+      />
     </ScrollLayout>
   );
 }

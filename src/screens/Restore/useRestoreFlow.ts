@@ -11,7 +11,7 @@ type RestoreStep =
   | { name: 'file'; error?: unknown }
   | { name: 'password'; fileName: string; failedAttemptCount: number; onSubmit: (password: string) => void }
   | { name: 'review'; preview: RestorePreview; onConfirm: () => void }
-  | { name: 'done' };
+  | { name: 'done'; preview: RestorePreview };
 
 interface RestoreFlow {
   step: RestoreStep;
@@ -56,13 +56,13 @@ export function useRestoreFlow(): RestoreFlow {
   const restore = useLongTask(
     async (control, pickedDocument: PickedDocument) => {
       try {
-        await restoreBackup(context, pickedDocument, createPrompts(control, pickedDocument.name), control);
+        const prompts = createPrompts(control, pickedDocument.name);
+        setStep({ name: 'done', preview: await restoreBackup(context, pickedDocument, prompts, control) });
       } catch (error) {
         setStep({ name: 'file' });
         throw error;
       }
       context.haptics.signalSuccess();
-      setStep({ name: 'done' });
     },
     (error) => setStep({ name: 'file', error }),
   );

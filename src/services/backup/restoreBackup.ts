@@ -100,26 +100,32 @@ function buildPreview({ database }: ServiceContext, { manifest, schemaName }: St
   };
 }
 
-/** Replaces the data of this device with the backup in `pickedDocument`. If it rejects, the data is unchanged. */
+/**
+ * Replaces the data of this device with the backup in `pickedDocument`, and resolves to the preview that the
+ * user confirmed. If it rejects, the data is unchanged.
+ */
 export async function restoreBackup(
   context: ServiceContext,
   pickedDocument: PickedDocument,
   prompts: RestorePrompts,
   control: TaskControl = {},
-): Promise<void> {
-  let isCommitted = false;
+): Promise<RestorePreview> {
+  let committedPreview: RestorePreview | undefined;
   try {
-    await runInScratchDirectory(context.fileStore, (directoryUri) =>
+    return await runInScratchDirectory(context.fileStore, (directoryUri) =>
       runWithStagingDatabase(context.database, async (schemaName) => {
         const area = { directoryUri, schemaName };
         const backup = await stageDocument(context, { pickedDocument, area, prompts }, control);
-        await prompts.requestConfirmation(buildPreview(context, backup));
+        const preview = buildPreview(context, backup);
+        await prompts.requestConfirmation(preview);
         await commitRestore(context, backup, control);
-        isCommitted = true;
+        committedPreview = preview;
+        return preview;
       }),
     );
   } catch (error) {
     // After the commit only the clean-up can fail, and the next launch repeats it.
-    if (!isCommitted) throw error;
+    if (committedPreview) return committedPreview;
+    throw error;
   }
 }
