@@ -152,3 +152,19 @@ test('Editor: a new batch and its draft', async ({ page }) => {
   await page.getByRole('button', { name: /Achievement/ }).click();
   await saveScreenshot(page, 'editor-restored-draft');
 });
+
+test('Editor: a generated batch', async ({ page }) => {
+  await openApp(page, { sampleData: 'small' });
+  await page
+    .getByRole('button', { name: /Year 6 awards/ })
+    .last()
+    .click();
+  await getButton(page, 'Edit template').click();
+  await getInput(page, 'Organization').fill('Hillside School');
+  await saveScreenshot(page, 'editor-batch');
+  await getButton(page, 'Save changes').click();
+  await saveScreenshot(page, 'editor-batch-confirm');
+  await getButton(page, 'Update').click();
+  await page.getByText('Batch updated').waitFor();
+  await saveScreenshot(page, 'editor-batch-updated');
+});

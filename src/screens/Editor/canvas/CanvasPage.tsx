@@ -88,7 +88,7 @@ export function CanvasPage({ width, isDraggable }: { width: number; isDraggable:
             box={toRelativeBox(selectedBox, scene)}
             containerSize={size}
             isDisabled={!isDraggable}
-            isResizable={isAdjusting || isAssetKind(selectedId)}
+            isResizable={isAdjusting}
             isAspectLocked={isAssetKind(selectedId)}
             snapTargets={snapTargets}
             onDrag={setDraggedBox}
