@@ -8,6 +8,8 @@ const MAX_GROUP_LENGTH = 30;
 const MAX_NAME_WORD_COUNT = 5;
 /** Shorter numbers are more often dates or membership numbers. */
 const MIN_UNLABELLED_PHONE_LENGTH = 9;
+/** Starts with "+", an area code in brackets or a trunk zero, or has North American groups. Others may be ids. */
+const PHONE_SHAPE = /^(?:[+(]|0{1,2}[1-9]|\d{3}[-. ]\d{3}[-. ])[\d\s()+./-]+$/;
 
 export function sampleColumn(rows: RosterRow[], columnIndex: number): string[] {
   return rows
@@ -52,11 +54,9 @@ export function holdsNameParts(cells: string[]): boolean {
   return cells.length >= 3 && wordShare >= 0.7 && getDistinctShare(cells) >= 0.8;
 }
 
-/** A plain run of digits counts only with a trunk zero, because it is otherwise as likely an id. */
 export function holdsPhones(cells: string[]): boolean {
   const isPhoneLike = (cell: string): boolean =>
-    (parsePhone(cell)?.length ?? 0) >= MIN_UNLABELLED_PHONE_LENGTH &&
-    !/^(?:[1-9]|000)\d*$|[:\p{L}]/u.test(cell);
+    (parsePhone(cell)?.length ?? 0) >= MIN_UNLABELLED_PHONE_LENGTH && PHONE_SHAPE.test(cell);
   return getShare(cells, isPhoneLike) >= 0.6;
 }
 

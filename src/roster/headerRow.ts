@@ -1,6 +1,6 @@
 import { holdsDataValues, isDataValue, sampleColumn } from './columnContent';
 import { isNameRole } from './columnRoles';
-import { EXACT_SCORE, matchHeader, RECIPIENT_SCORE } from './matchHeader';
+import { EXACT_SCORE, isCertainNameHeader, matchHeader, RECIPIENT_SCORE } from './matchHeader';
 import type { RosterGrid, RosterRow } from './types';
 
 /** The header is looked for, and can be chosen, among this many rows. */
@@ -8,6 +8,8 @@ export const HEADER_SEARCH_ROW_COUNT = 20;
 
 /** A name header and one more known header settle the search. */
 const CERTAIN_SCORE = 3;
+/** These names differ from the headers "Họ" and "Adı" only in accents. */
+const COMMON_NAME = /^(?:Ho|Adi)$/;
 
 function countFilledCells(row: RosterRow): number {
   return row.cells.filter((cell) => cell !== '').length;
@@ -23,7 +25,7 @@ function isRepeatedValue(row: RosterRow, columnIndex: number, rows: RosterRow[])
 function scoreCells(cells: string[]): number {
   const roles = cells.flatMap((cell) => {
     const match = matchHeader(cell);
-    if (!match) return [];
+    if (!match || COMMON_NAME.test(cell)) return [];
     return match.score >= (isNameRole(match.role) ? RECIPIENT_SCORE : EXACT_SCORE) ? [match.role] : [];
   });
   return [...new Set(roles)].reduce((score, role) => score + (isNameRole(role) ? 2 : 1), 0);
@@ -40,7 +42,9 @@ function labelsDataColumn(row: RosterRow, rowsBelow: RosterRow[]): boolean {
 /** Returns the number of the row that holds the headers, or null if the first row is a recipient. */
 export function findHeaderRowNumber(grid: RosterGrid): number | null {
   const rows = grid.rows.slice(0, HEADER_SEARCH_ROW_COUNT);
-  const certainRow = rows.find((row) => scoreCells(row.cells) >= CERTAIN_SCORE);
+  const certainRow =
+    rows.find((row) => scoreCells(row.cells) >= CERTAIN_SCORE) ??
+    rows.find((row) => row.cells.some(isCertainNameHeader));
   if (certainRow) return certainRow.rowNumber;
 
   // Titles fill fewer cells than the table, so weaker evidence counts only down to the first row of full width.

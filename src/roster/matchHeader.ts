@@ -22,10 +22,13 @@ const MAX_HEADER_LENGTH = 60;
 
 /** The phrases of each concept, separated by "|". */
 const VOCABULARY: Record<LanguageTag, Record<Concept, string>> = headerVocabulary;
+const NAME_CONCEPTS: Concept[] = ['name', 'firstName', 'lastName'];
 const FAMILY_NAME_FIRST_LANGUAGES: LanguageTag[] = ['ko', 'ja', 'zh-Hans', 'zh-Hant', 'hu', 'vi'];
 const CONNECTIVES = new Set(
   'and of the s your y e et i a und en och si ve de del dell do da du des l ng и та का'.split(' '),
 );
+/** Header words that are also names or everyday words, as in "First prize". */
+const AMBIGUOUS_PHRASES = new Set(['first', 'last', 'ho', 'ten', 'ad', 'adi', '성', '명']);
 /** Thai, kana, Han and Hangul phrases are also found inside a longer word. */
 const UNSPACED_PHRASE = /^[\u0e00-\u0e7f\u3040-\u30ff\u4e00-\u9fff\uac00-\ud7af]{2,}$/;
 
@@ -65,7 +68,7 @@ function listConcepts(text: string): Set<Concept | undefined> {
 
 function findRole(concepts: Set<Concept | undefined>): ColumnRole | null {
   if (concepts.has('phone') || concepts.has('mobile')) return 'phone';
-  const nameParts = (['firstName', 'lastName', 'name'] as const).filter((part) => concepts.has(part));
+  const nameParts = NAME_CONCEPTS.filter((part) => concepts.has(part));
   if (nameParts.length > 1) return 'name';
   // "School name" is an organization, so `name` comes last.
   const roles = ['firstName', 'lastName', 'group', 'organization', 'name'] as const;
@@ -81,7 +84,19 @@ export function matchHeader(header: string): HeaderMatch | null {
   if (!role) return null;
   const otherWords = text.replace(KNOWN_PHRASE, ' ').split(' ');
   if (otherWords.every((word) => word === '' || CONNECTIVES.has(word))) return { role, score: EXACT_SCORE };
+  if (text.match(KNOWN_PHRASE)?.every((phrase) => AMBIGUOUS_PHRASES.has(phrase))) return null;
   return { role, score: concepts.has('person') && concepts.size > 1 ? RECIPIENT_SCORE : PARTIAL_SCORE };
+}
+
+/** True for a header such as "Student name" or "Surname", which a row of recipients never holds. */
+export function isCertainNameHeader(header: string): boolean {
+  if (matchHeader(header)?.score !== EXACT_SCORE) return false;
+  const phrases = normalizeHeader(header).match(KNOWN_PHRASE) ?? [];
+  return phrases.some(
+    (phrase) =>
+      !AMBIGUOUS_PHRASES.has(phrase) &&
+      NAME_CONCEPTS.some((concept) => concept === CONCEPTS_BY_PHRASE.get(phrase)),
+  );
 }
 
 export function isMobileHeader(header: string): boolean {

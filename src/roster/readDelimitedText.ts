@@ -28,6 +28,11 @@ function normalizeFields(text: string, separator: string): string {
   });
 }
 
+/** A Chinese keyboard types full-width commas. They separate cells only in text without another delimiter. */
+function replaceFullWidthCommas(text: string): string {
+  return /[,;|\t]/.test(text) ? text : text.replaceAll('，', ',');
+}
+
 function parseFields(text: string, separator: string): CellObject[][] {
   // Without the sep= line, SheetJS takes text that starts with "<", "ID" or "TABLE" for another format.
   const input = `sep=${separator}\n${normalizeFields(text, separator)}`;
@@ -45,7 +50,7 @@ export function readDelimitedText(
   chosenDelimiter?: Delimiter | null,
 ): RosterGrid & { delimiter: Delimiter } {
   const [directive = '', declaredCharacter] = SEP_DIRECTIVE.exec(text) ?? [];
-  const body = text.slice(directive.length);
+  const body = replaceFullWidthCommas(text.slice(directive.length));
   const delimiter =
     chosenDelimiter ??
     DELIMITERS.find((candidate) => DELIMITER_CHARACTERS[candidate] === declaredCharacter) ??

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ChipGroup } from '../../components/Chip';
+import { ChipScroller } from '../../components/Chip';
 import { SwitchRow } from '../../components/ChoiceRows';
 import { useTranslation } from '../../hooks/useTranslation';
 import {
@@ -57,7 +57,7 @@ export function TableSettings({
         isChecked={headerRowNumber !== null}
         onChange={toggleHeader}
       />
-      <ChipGroup>
+      <ChipScroller>
         {table.sheetName !== null && table.sheetNames.length > 1 && (
           <SettingChip
             icon="albums-outline"
@@ -94,7 +94,7 @@ export function TableSettings({
             onChange={(order) => onChangeMapping({ ...mapping, isLastNameFirst: order === 'lastNameFirst' })}
           />
         )}
-      </ChipGroup>
+      </ChipScroller>
     </View>
   );
 }

@@ -67,7 +67,7 @@ describe('suggestRosterMapping', () => {
       'Who\tContact\nAnn Lee\t07700 900101\nBo Fox\t07700 900102',
       'name phone',
     ],
-    ['no phone in dates or ids', 'Name\tBorn\tCard\nAnn Lee\t2016-05-04\t2026000123', 'name extra extra'],
+    ['no phone in dates or ids', 'Name\tBorn\tCard\nAnn Lee\t01.05.2016\t2026-000-123', 'name extra extra'],
   ])('finds %s from content', (_, text, roles) => {
     expect(listRoles(suggestMapping(text))).toBe(roles);
   });
@@ -84,6 +84,9 @@ describe('suggestRosterMapping', () => {
 
   test.each([
     ['a label above the header', 'Class:\t4A\nName\tScore\nAnn Lee\t9\nBo Fox\t8', 2],
+    ['a title above a single column', 'Year 4 awards\n\nName\nAnn Lee', 3],
+    ['a title as wide as the table', 'Awards,2027\nStudent name,Score\nAnn Lee,9', 2],
+    ['a first recipient named Ho', 'Ho\tAnna\nLee\tBo', null],
     ['a header word as a repeated value', 'Ann Lee\tStudent\nBo Fox\tStudent', null],
     ['a header word in a later row', 'Ann Lee\tCoach\nBo Fox\tPlayer', null],
     ['header words inside values', 'Ann Lee\tClass 4\tElm School\nBo Fox\tClass 5\tOak School', null],

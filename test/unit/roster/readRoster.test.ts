@@ -18,6 +18,7 @@ describe('delimited text', () => {
     ['headers with a space after the comma', 'Last Name, First Name, Class\nLee, Ann, Oak', 'comma'],
     ['a title with a comma above a semicolon table', 'Awards, spring\nName;Class\nAnn Lee;4A', 'semicolon'],
     ['semicolons inside the cells of a comma table', 'Name,Awards\nAnn Lee,Art; Music; Maths', 'comma'],
+    ['full-width commas', '姓名，班级\n张三，一班', 'comma'],
     ['commas inside the cells of a tab table', 'Lee, Ann\t4A\nFox, Bo', 'tab'],
   ])('the delimiter of %s is detected', (_, text, delimiter) => {
     expect(readPastedTable(text).delimiter).toBe(delimiter);
