@@ -22,9 +22,9 @@ const VALUES = {
   serial: 'No. 2027-0001',
   extra: {},
 };
-/** In points. The browser rounds the ascent and descent of a line to whole pixels. */
-const POSITION_TOLERANCE = 2;
-/** 300 dpi, at which that rounding is negligible in the print HTML. */
+// In points. Chromium rounds the top of a line to a whole pixel, and an SVG ascent and descent to whole points.
+const TOLERANCES = { left: 1.5, right: 1.5, centerY: 2.5, fontSize: 0.2 };
+/** 300 dpi on landscape A4. */
 const PRINT_VIEWPORT = { width: 3508, height: 100 };
 
 /** Returns the scene that the Editor shows for `textCase`. */
@@ -55,7 +55,7 @@ function expectLinesInsideBox(lines: MeasuredLine[], box: Box): void {
     const horizontalOverflow = Math.max(box.x - left, right - (box.x + box.width));
     const verticalOverflow = Math.abs(centerY - (box.y + box.height / 2)) + (fontSize - box.height) / 2;
     expect.soft(horizontalOverflow, `horizontal overflow of "${text}"`).toBeLessThanOrEqual(0);
-    expect.soft(verticalOverflow, `vertical overflow of "${text}"`).toBeLessThan(POSITION_TOLERANCE);
+    expect.soft(verticalOverflow, `vertical overflow of "${text}"`).toBeLessThan(TOLERANCES.centerY);
   }
 }
 
@@ -66,7 +66,7 @@ function expectEqualLines(viewLines: MeasuredLine[], printLines: MeasuredLine[])
       const difference = Math.abs(viewLine[property] - printLines[lineIndex][property]);
       expect
         .soft(difference, `difference in ${property} of "${viewLine.text}"`)
-        .toBeLessThan(POSITION_TOLERANCE);
+        .toBeLessThan(TOLERANCES[property]);
     }
   });
 }
