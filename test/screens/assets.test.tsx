@@ -1,0 +1,104 @@
+import { act, fireEvent, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { listCustomTemplates } from '../../src/db/templateRepository';
+import { listAssets, saveAsset } from '../../src/services/assetLibrary';
+import { buildSeal } from '../support/assetFactories';
+import { createTestContext, type TestContext } from '../support/createTestContext';
+import { buildImageBytes } from '../support/imageBytes';
+import { renderApp } from '../support/renderApp';
+import { TEST_TIME } from '../support/testTime';
+
+async function pressControl(name: string, role: string = 'button'): Promise<void> {
+  await fireEventAsync.press(await screen.findByRole(role, { name }));
+}
+
+async function openSealsTab(context: TestContext = createTestContext()): Promise<TestContext> {
+  await renderApp(context);
+  await pressControl('New certificate');
+  await pressControl('Achievement');
+  await pressControl('Use');
+  await pressControl('Seals', 'tab');
+  return context;
+}
+
+async function typeNewSeal(): Promise<void> {
+  await pressControl('Make a seal');
+  fireEvent.changeText(screen.getByLabelText('Top line'), 'RIVERSIDE');
+}
+
+test('Save seal without the authorization explains it and stores nothing', async () => {
+  const { database } = await openSealsTab();
+  await typeNewSeal();
+
+  await pressControl('Save seal');
+
+  expect(screen.getByText('Confirm that you are authorized to use this seal.')).toBeOnTheScreen();
+  expect(listAssets(database)).toEqual([]);
+});
+
+test('an authorized seal is selected on return to the Editor', async () => {
+  await openSealsTab();
+  await typeNewSeal();
+
+  await pressControl('I am authorized to use this seal.', 'checkbox');
+  await pressControl('Save seal');
+
+  expect(await screen.findByRole('radio', { name: 'Seal: RIVERSIDE' })).toBeChecked();
+});
+
+test('a drawn signature is selected on return to the Editor', async () => {
+  await openSealsTab();
+  await pressControl('Draw a signature');
+
+  act(() =>
+    fireGestureHandler(getByGestureTestId('pen'), [
+      { x: 20, y: 80 },
+      { x: 90, y: 30 },
+      { x: 160, y: 90 },
+    ]),
+  );
+  await pressControl('Save signature');
+
+  expect(await screen.findByRole('radio', { name: 'Signature: 1' })).toBeChecked();
+});
+
+test('a seal that is deleted from the library stays selected in the Editor', async () => {
+  const context = createTestContext();
+  saveAsset(
+    context.database,
+    { kind: 'seal', artwork: buildSeal({ lines: ['CLUB'] }), authorizedConfirmed: true },
+    TEST_TIME,
+  );
+  await openSealsTab(context);
+  await pressControl('Seal: CLUB', 'radio');
+
+  await pressControl('Seals and signatures');
+  await pressControl('Seal: CLUB');
+  await pressControl('Delete');
+  await fireEventAsync.press(
+    within(screen.getByLabelText('Delete from your library?')).getByRole('button', { name: 'Delete' }),
+  );
+  await pressControl('Back');
+
+  expect(listAssets(context.database)).toEqual([]);
+  expect(await screen.findByRole('radio', { name: 'Seal: CLUB' })).toBeChecked();
+});
+
+test('a scanned form is saved with its mask and opens in the Editor', async () => {
+  const { database, scanner } = await renderApp();
+  scanner.queueScan(buildImageBytes('jpg', { width: 700, height: 1000 }));
+  await pressControl('Templates', 'tab');
+  await pressControl('Add my form');
+
+  await pressControl('Scan a paper form');
+  await pressControl('Continue');
+  await pressControl('Cover an area');
+  await pressControl('Continue');
+  fireEvent.changeText(screen.getByLabelText('Template name'), 'Merit award');
+  await pressControl('Save');
+
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Save template' })).toBeOnTheScreen());
+  expect(listCustomTemplates(database)).toMatchObject([
+    { name: 'Merit award', design: { background: { image: { width: 700, height: 1000 }, masks: [{}] } } },
+  ]);
+});
