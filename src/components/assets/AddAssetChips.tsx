@@ -23,7 +23,7 @@ export function AddAssetChips({ kind }: { kind: AssetKind }): ReactElement {
       )}
       {kind === 'signature' && (
         <Chip
-          icon="pencil-outline"
+          icon="create-outline"
           label={t('assets.drawSignature')}
           onPress={() => navigation.navigate('SignaturePad')}
         />

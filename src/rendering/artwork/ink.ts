@@ -10,7 +10,7 @@ export type Stroke = Point[];
 export const INK_CANVAS_SIZE: Size = { width: 600, height: 420 };
 
 // Without pressure data, perfect-freehand thins the line where the finger moves fast.
-const PEN_OPTIONS: StrokeOptions = { size: 9, thinning: 0.55, smoothing: 0.6, streamline: 0.4, last: true };
+const PEN_OPTIONS: StrokeOptions = { size: 11, thinning: 0.5, smoothing: 0.6, streamline: 0.4, last: true };
 
 function getMidpoint(first: Point, second: Point): Point {
   return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };

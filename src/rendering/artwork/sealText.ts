@@ -54,14 +54,12 @@ export function layoutStraightText(
 
 /** Returns a rule along the top of each row but the first. */
 export function drawRowRules(rowBoxes: Box[], color: string): Shape[] {
-  return rowBoxes
-    .slice(1)
-    .map(({ x, y, width }) => ({
-      kind: 'path',
-      pathData: buildLinePath({ x, y }, { x: x + width, y }),
-      stroke: color,
-      strokeWidth: 2,
-    }));
+  return rowBoxes.slice(1).map(({ x, y, width }) => ({
+    kind: 'path',
+    pathData: buildLinePath({ x, y }, { x: x + width, y }),
+    stroke: color,
+    strokeWidth: 2,
+  }));
 }
 
 export function splitIntoRowBoxes(box: Box, rowCount: number): Box[] {

@@ -19,7 +19,7 @@ interface AssetSectionProps {
 const KIND_ICONS: Record<AssetKind, IconName> = {
   seal: 'ribbon-outline',
   logo: 'shield-outline',
-  signature: 'pencil-outline',
+  signature: 'create-outline',
 };
 const TILE_HEIGHT = 96;
 const MIN_TILE_WIDTHS: Record<AssetKind, number> = { seal: 96, logo: 96, signature: 124 };

@@ -1,4 +1,4 @@
-import { memo, useRef, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
@@ -14,7 +14,8 @@ interface InkCanvasProps {
   width: number;
   strokes: Stroke[];
   color: string;
-  onAddStroke: (stroke: Stroke) => void;
+  /** Takes a function, because several touch events can arrive between two renders. */
+  onChange: (updateStrokes: (current: Stroke[]) => Stroke[]) => void;
 }
 
 const StrokePath = memo(function StrokePath({
@@ -27,24 +28,21 @@ const StrokePath = memo(function StrokePath({
   return <Path d={buildStrokePath(stroke)} fill={color} />;
 });
 
-export function InkCanvas({ width, strokes, color, onAddStroke }: InkCanvasProps): ReactElement {
+export function InkCanvas({ width, strokes, color, onChange }: InkCanvasProps): ReactElement {
   const { t } = useTranslation();
-  // Touch events can outpace renders, so the ref collects the points and the state draws them.
-  const pointsRef = useRef<Stroke>([]);
-  const [activeStroke, setActiveStroke] = useState<Stroke>([]);
   const scale = width / INK_CANVAS_SIZE.width;
   const size = { width, height: INK_CANVAS_SIZE.height * scale };
 
-  function addPoint({ x, y }: Point): void {
-    const point = { x: clamp(x, 0, size.width) / scale, y: clamp(y, 0, size.height) / scale };
-    pointsRef.current = [...pointsRef.current, point];
-    setActiveStroke(pointsRef.current);
+  function toCanvasPoint({ x, y }: Point): Point {
+    return { x: clamp(x, 0, size.width) / scale, y: clamp(y, 0, size.height) / scale };
   }
 
-  function finishStroke(): void {
-    if (pointsRef.current.length > 0) onAddStroke(pointsRef.current);
-    pointsRef.current = [];
-    setActiveStroke([]);
+  function startStroke(touch: Point): void {
+    onChange((current) => [...current, [toCanvasPoint(touch)]]);
+  }
+
+  function extendStroke(touch: Point): void {
+    onChange((current) => [...current.slice(0, -1), [...(current.at(-1) ?? []), toCanvasPoint(touch)]]);
   }
 
   const pen = Gesture.Pan()
@@ -52,9 +50,8 @@ export function InkCanvas({ width, strokes, color, onAddStroke }: InkCanvasProps
     .runOnJS(true)
     .minDistance(0)
     .maxPointers(1)
-    .onBegin(addPoint)
-    .onUpdate(addPoint)
-    .onFinalize(finishStroke);
+    .onBegin(startStroke)
+    .onUpdate(extendStroke);
 
   return (
     <PaperCard style={[styles.paper, size]}>
@@ -69,7 +66,6 @@ export function InkCanvas({ width, strokes, color, onAddStroke }: InkCanvasProps
             {strokes.map((stroke, index) => (
               <StrokePath key={index} stroke={stroke} color={color} />
             ))}
-            {activeStroke.length > 0 && <StrokePath stroke={activeStroke} color={color} />}
           </Svg>
         </View>
       </GestureDetector>

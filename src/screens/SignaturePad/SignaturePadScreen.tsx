@@ -46,7 +46,8 @@ export function SignaturePadScreen({ route, navigation }: ScreenProps<'Signature
   function leaveAfterSave(): void {
     haptics.signalSuccess();
     allowLeaving();
-    navigation.goBack();
+    // An upload can finish after the user has left.
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   const save = useAction(() => {
@@ -64,14 +65,7 @@ export function SignaturePadScreen({ route, navigation }: ScreenProps<'Signature
   return (
     <ScrollLayout
       title={t(replacedAssetId ? 'signaturePad.replaceTitle' : 'signaturePad.title')}
-      pinned={
-        <InkCanvas
-          width={canvasWidth}
-          strokes={strokes}
-          color={color}
-          onAddStroke={(stroke) => setStrokes((current) => [...current, stroke])}
-        />
-      }
+      pinned={<InkCanvas width={canvasWidth} strokes={strokes} color={color} onChange={setStrokes} />}
       footer={<Button label={t('signaturePad.save')} isDisabled={isEmpty} onPress={save.run} />}
     >
       <ActionTiles
