@@ -12,14 +12,12 @@ jest.mock('react-native/Libraries/Components/View/View', () => ({
   default: require('./fakes/LaidOutView').LaidOutView,
 }));
 
-// Beside Node's Buffer, the library takes Expo's UTF-8-only TextDecoder for a native one. Hermes has no Buffer.
-jest.mock('@exodus/bytes/encoding.js', () => {
-  const nodeBuffer = globalThis.Buffer;
-  Reflect.deleteProperty(globalThis, 'Buffer');
-  const library = jest.requireActual('@exodus/bytes/encoding.js');
-  globalThis.Buffer = nodeBuffer;
-  return library;
-});
+// Beside Node's Buffer, @exodus/bytes takes Expo's UTF-8-only TextDecoder for a native one.
+// It detects the platform when it first loads, so it is loaded without Buffer, as on Hermes.
+const nodeBuffer = globalThis.Buffer;
+Reflect.deleteProperty(globalThis, 'Buffer');
+require('@exodus/bytes/utf8.js');
+globalThis.Buffer = nodeBuffer;
 
 // A screen is loaded, and so transformed, on its first use, which can exceed the default timeout of one second.
 configure({ asyncUtilTimeout: 15_000 });

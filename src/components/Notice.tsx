@@ -58,5 +58,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.cardBorder,
   },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 160, gap: 2, paddingVertical: SPACING.sm },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 190, gap: 2, paddingVertical: SPACING.sm },
 }));
