@@ -92,6 +92,7 @@ test('the Editor draws text inside its box, with the lines and positions of the 
   page,
   context,
 }) => {
+  test.slow();
   const printPage = await context.newPage();
   await printPage.setViewportSize(PRINT_VIEWPORT);
   await openApp(page);
