@@ -6,7 +6,7 @@ import { listPendingRecipients } from '../db/recipientRepository';
 import { getSettings, updateSettings } from '../db/settingsRepository';
 import { mergeRecipientValues } from '../domain/draftValues';
 import { AppError } from '../domain/errors';
-import { isFeatureAllowed } from '../domain/pro';
+import { assertFeatureAllowed } from '../domain/pro';
 import { throwIfCancelled, yieldToEventLoop, type TaskControl } from '../domain/progress';
 import type { Batch } from '../domain/records';
 import { stageRecipients } from './draftRoster';
@@ -24,12 +24,7 @@ interface ChunkResult {
 
 function countNextBatchUse(database: Database, now: Date): void {
   const settings = getSettings(database);
-  if (!isFeatureAllowed('nextBatch', settings, now)) {
-    throw new AppError(
-      'proRequired',
-      `nextBatch requires Pro when nextBatchUses is ${settings.nextBatchUses}`,
-    );
-  }
+  assertFeatureAllowed('nextBatch', settings, now);
   updateSettings(database, { nextBatchUses: settings.nextBatchUses + 1 });
 }
 

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/sheets/Sheet';
-import { useConfirmation } from '../../components/sheets/useConfirmation';
+import { useDiscardConfirmation } from '../../components/sheets/useDiscardConfirmation';
 import { TextField } from '../../components/TextField';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
 import { MAX_PHONE_DIGIT_COUNT, MIN_PHONE_DIGIT_COUNT } from '../../domain/phone';
@@ -79,18 +79,11 @@ function RowForm({ row, mapping, onSave, onEdit }: RowProps & { onEdit: () => vo
 /** Edits the cells of one row. It is open for as long as it is mounted. */
 export function RowSheet({ onClose, ...rowProps }: RowProps & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
+  const confirmDiscard = useDiscardConfirmation();
   const [isEdited, setIsEdited] = useState(false);
 
   async function closeSheet(): Promise<void> {
-    const confirmation = {
-      title: t('common.discardTitle'),
-      message: t('roster.rows.unsaved'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-      isDestructive: true,
-    };
-    if (!isEdited || (await requestConfirmation(confirmation))) onClose();
+    if (!isEdited || (await confirmDiscard(t('roster.rows.unsaved')))) onClose();
   }
 
   return (
