@@ -12,10 +12,16 @@ import {
   type FieldMap,
 } from '../records';
 
+/** Boxes are computed, not typed in. One far outside the page is harmless, and must not prevent a backup. */
+function isBoxRangeIssue({ code, path }: z.core.$ZodIssue): boolean {
+  return path.at(-2) === 'box' && (code === 'too_big' || code === 'too_small');
+}
+
 function createJsonTextSchema(contentSchema: z.ZodType): z.ZodType<string> {
   return z.string().refine((text) => {
     try {
-      return contentSchema.safeParse(JSON.parse(text)).success;
+      const { error } = contentSchema.safeParse(JSON.parse(text));
+      return !error || error.issues.every(isBoxRangeIssue);
     } catch {
       return false;
     }

@@ -12,7 +12,7 @@ import { createSourceDevice, createUsedDevice, FORM_PATH } from '../../support/b
 import { createBackupBytes, PASSWORD, restoreBytes } from '../../support/backup/backupFiles';
 import { listCachePaths, listDocumentPaths, readDeviceState } from '../../support/backup/deviceState';
 import { createTestContext, type TestContext } from '../../support/createTestContext';
-import { buildDraft, insertReadyBatch } from '../../support/factories';
+import { buildDesign, buildDraft, insertReadyBatch } from '../../support/factories';
 import { TEST_TIME } from '../../support/testTime';
 
 async function transferData(
@@ -73,6 +73,13 @@ describe('data', () => {
     await transferData(source, source);
 
     expect(listDocumentPaths(source)).toEqual(['images/draft.png', 'images/form.jpg', 'images/logo.png']);
+  });
+
+  test('a field far outside the page does not prevent a restore', async () => {
+    const design = buildDesign({ fieldOverrides: { name: { box: { x: -3, y: 5, width: 0, height: 0.1 } } } });
+    issueCertificate(source.database, buildDraft({ design }), TEST_TIME);
+
+    expect(readDeviceState(await transferData(source))).toEqual(readDeviceState(source));
   });
 
   test('an image that the source device had lost does not prevent a restore', async () => {

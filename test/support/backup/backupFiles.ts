@@ -25,7 +25,7 @@ export async function createBackupBytes(
 }
 
 /** By default it enters `password` once, rejects with `wrongPassword` if asked again, and confirms. */
-export function restoreBytes(
+export async function restoreBytes(
   context: TestContext,
   bytes: Uint8Array,
   options: RestoreOptions = {},
@@ -44,7 +44,7 @@ export function restoreBytes(
     name: 'test.cfbackup',
     size: bytes.length,
   };
-  return restoreBackup(context, pickedDocument, prompts, { signal, onProgress });
+  await restoreBackup(context, pickedDocument, prompts, { signal, onProgress });
 }
 
 /** Returns a plain container with valid checksums around any `payload`. */
