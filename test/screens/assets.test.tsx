@@ -6,23 +6,24 @@ import { buildSeal } from '../support/assetFactories';
 import { createTestContext, type TestContext } from '../support/createTestContext';
 import { buildImageBytes } from '../support/imageBytes';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/screenActions';
 import { TEST_TIME } from '../support/testTime';
 
-async function pressControl(name: string, role: string = 'button'): Promise<void> {
+async function pressControl(name: string, role: string): Promise<void> {
   await fireEventAsync.press(await screen.findByRole(role, { name }));
 }
 
 async function openSealsTab(context: TestContext = createTestContext()): Promise<TestContext> {
   await renderApp(context);
-  await pressControl('New certificate');
-  await pressControl('Achievement');
-  await pressControl('Use');
+  await pressButton('New certificate');
+  await pressButton('Achievement');
+  await pressButton('Use');
   await pressControl('Seals', 'tab');
   return context;
 }
 
 async function typeNewSeal(): Promise<void> {
-  await pressControl('Make a seal');
+  await pressButton('Make a seal');
   fireEvent.changeText(screen.getByLabelText('Top line'), 'RIVERSIDE');
 }
 
@@ -30,7 +31,7 @@ test('Save seal without the authorization explains it and stores nothing', async
   const { database } = await openSealsTab();
   await typeNewSeal();
 
-  await pressControl('Save seal');
+  await pressButton('Save seal');
 
   expect(screen.getByText('Confirm that you are authorized to use this seal.')).toBeOnTheScreen();
   expect(listAssets(database)).toEqual([]);
@@ -41,14 +42,14 @@ test('an authorized seal is selected on return to the Editor', async () => {
   await typeNewSeal();
 
   await pressControl('I am authorized to use this seal.', 'checkbox');
-  await pressControl('Save seal');
+  await pressButton('Save seal');
 
   expect(await screen.findByRole('radio', { name: 'Seal: RIVERSIDE' })).toBeChecked();
 });
 
 test('a drawn signature is selected on return to the Editor', async () => {
   await openSealsTab();
-  await pressControl('Draw a signature');
+  await pressButton('Draw a signature');
 
   act(() =>
     fireGestureHandler(getByGestureTestId('pen'), [
@@ -57,7 +58,7 @@ test('a drawn signature is selected on return to the Editor', async () => {
       { x: 160, y: 90 },
     ]),
   );
-  await pressControl('Save signature');
+  await pressButton('Save signature');
 
   expect(await screen.findByRole('radio', { name: 'Signature: 1' })).toBeChecked();
 });
@@ -72,30 +73,52 @@ test('a seal that is deleted from the library stays selected in the Editor', asy
   await openSealsTab(context);
   await pressControl('Seal: CLUB', 'radio');
 
-  await pressControl('Seals and signatures');
-  await pressControl('Seal: CLUB');
-  await pressControl('Delete');
+  await pressButton('Seals and signatures');
+  await pressButton('Seal: CLUB');
+  await pressButton('Delete');
   await fireEventAsync.press(
     within(screen.getByLabelText('Delete from your library?')).getByRole('button', { name: 'Delete' }),
   );
-  await pressControl('Back');
+  await pressButton('Back');
 
   expect(listAssets(context.database)).toEqual([]);
   expect(await screen.findByRole('radio', { name: 'Seal: CLUB' })).toBeChecked();
 });
 
-test('a scanned form is saved with its mask and opens in the Editor', async () => {
-  const { database, scanner } = await renderApp();
-  scanner.queueScan(buildImageBytes('jpg', { width: 700, height: 1000 }));
+async function scanForm(): Promise<TestContext> {
+  const context = await renderApp();
+  context.scanner.queueScan(buildImageBytes('jpg', { width: 700, height: 1000 }));
   await pressControl('Templates', 'tab');
-  await pressControl('Add my form');
+  await pressButton('Add my form');
+  await pressButton('Scan a paper form');
+  await screen.findByRole('button', { name: 'Rotate' });
+  return context;
+}
 
-  await pressControl('Scan a paper form');
-  await pressControl('Continue');
-  await pressControl('Cover an area');
-  await pressControl('Continue');
+test('a mask that is added before the paper is sampled waits for its colour', async () => {
+  const { fileStore } = await scanForm();
+  let finishReading!: (bytes: Uint8Array) => void;
+  const sampleBytes = new Promise<Uint8Array>((resolve) => (finishReading = resolve));
+  const { readBytes } = fileStore;
+  jest
+    .spyOn(fileStore, 'readBytes')
+    .mockImplementation((uri) => (uri.endsWith('.png') ? sampleBytes : readBytes(uri)));
+  await pressButton('Continue');
+
+  await pressButton('Cover an area');
+  await act(async () => finishReading(buildImageBytes('png', { width: 8, height: 8 }, 0xcccccc)));
+
+  expect(await screen.findByText('80%')).toBeOnTheScreen();
+});
+
+test('a scanned form is saved with its mask and opens in the Editor', async () => {
+  const { database } = await scanForm();
+
+  await pressButton('Continue');
+  await pressButton('Cover an area');
+  await pressButton('Continue');
   fireEvent.changeText(screen.getByLabelText('Template name'), 'Merit award');
-  await pressControl('Save');
+  await pressButton('Save');
 
   await waitFor(() => expect(screen.getByRole('button', { name: 'Save template' })).toBeOnTheScreen());
   expect(listCustomTemplates(database)).toMatchObject([

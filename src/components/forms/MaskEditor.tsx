@@ -4,6 +4,7 @@ import type { StoredImage } from '../../domain/assets';
 import { moveBox } from '../../domain/boxEditing';
 import type { Mask } from '../../domain/design';
 import { containInBox, type RelativeBox } from '../../domain/geometry';
+import { useAction } from '../../hooks/useAction';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { SPACING } from '../../theme';
 import { Card } from '../Card';
@@ -27,21 +28,21 @@ const NEW_MASK_OFFSETS = [0, 0.26, -0.26, 0.13, -0.13];
 
 /** Covers areas of a form image with rectangles in the colour of its paper. Put it in a scroll view. */
 export function MaskEditor({ image, masks, onChange }: MaskEditorProps): ReactElement {
-  const getPaperColor = usePaperSampler(image.path);
+  const { getPaperColor, waitForPaperColor } = usePaperSampler(image.path);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const [availableWidth, setAvailableWidth] = useState(useContentWidth());
   const maxHeight = useWindowDimensions().height * CANVAS_HEIGHT_FRACTION;
   const { width, height } = containInBox(image, { x: 0, y: 0, width: availableWidth, height: maxHeight });
   const selectedMask = masks.find((_, index) => index === selectedIndex);
 
-  function addMask(): void {
+  const addMask = useAction(async () => {
     const box = moveBox(FIRST_MASK_BOX, {
       x: 0,
       y: NEW_MASK_OFFSETS[masks.length % NEW_MASK_OFFSETS.length],
     });
-    onChange([...masks, { box, color: getPaperColor(box) }]);
+    onChange([...masks, { box, color: await waitForPaperColor(box) }]);
     setSelectedIndex(masks.length);
-  }
+  });
 
   function updateSelectedMask(updateMask: (mask: Mask) => Mask): void {
     onChange(masks.map((mask, index) => (index === selectedIndex ? updateMask(mask) : mask)));
@@ -74,7 +75,7 @@ export function MaskEditor({ image, masks, onChange }: MaskEditorProps): ReactEl
         maskCount={masks.length}
         selectedIndex={selectedIndex}
         onSelect={setSelectedIndex}
-        onAdd={addMask}
+        onAdd={addMask.run}
         onRemoveSelected={removeSelectedMask}
       />
       {selectedMask && (
