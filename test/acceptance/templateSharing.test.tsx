@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
 import { listCustomTemplates } from '../../src/db/templateRepository';
 import { layoutCertificate } from '../../src/rendering/layoutCertificate';
 import { createCustomTemplate } from '../../src/services/customTemplates';
@@ -46,7 +46,8 @@ async function pickTemplateFile(context, content) {
 test('check 5: the saved certificate shows a round seal that was made and placed', async () => {
   await saveCertificateWithSeal();
 
-  expect(screen.getByText('VERITAS', { includeHiddenElements: true })).toBeOnTheScreen();
+  const preview = screen.getByRole('button', { name: 'Certificate for Grace Adeyemi' });
+  expect(within(preview).getByText('VERITAS', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 test('check 5: the template file of that certificate holds no seal and no name', async () => {
