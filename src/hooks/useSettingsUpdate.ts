@@ -1,0 +1,10 @@
+import { updateSettings } from '../db/settingsRepository';
+import type { Settings } from '../domain/settings';
+import { useAction } from './useAction';
+import { useServiceContext } from './useServiceContext';
+
+/** Returns a function that stores changed settings, and shows a failure in a toast. */
+export function useSettingsUpdate(): (changes: Partial<Settings>) => void {
+  const { database } = useServiceContext();
+  return useAction((changes: Partial<Settings>) => updateSettings(database, changes)).run;
+}
