@@ -1,6 +1,7 @@
 import type { CertificateDesign } from '../domain/design';
 import { DOTS_PER_INCH, getPixelSize, type FileOptions } from '../domain/exportFormats';
 import { setImageDensity } from '../domain/imageDensity';
+import { getFileName } from '../platform/fileUris';
 import type { Scene } from '../rendering/scene';
 import { writeSinglePagePdf } from './pdf/assemblePdf';
 import { createHtmlBuilder } from './pdf/htmlBuilder';
@@ -9,7 +10,7 @@ import type { ServiceContext } from './serviceContext';
 
 async function printScene(context: ServiceContext, scene: Scene, outputUri: string): Promise<void> {
   const { printer, fileStore } = context;
-  const html = await createHtmlBuilder(context)([scene]);
+  const html = await createHtmlBuilder(context)([scene], { title: getFileName(outputUri) });
   await printer.printToPdf(html, { page: { width: scene.width, height: scene.height }, outputUri });
   const pdf = await fileStore.readBytes(outputUri);
   if (countPageDictionaries(pdf) === 1) return;

@@ -46,7 +46,7 @@ export async function printSection(
       certificates.push(certificate);
       scenes.push(scene);
     }
-    await printer.printToPdf(await buildHtml(scenes, backdropDataUri), { page: pageSize, outputUri });
+    await printer.printToPdf(await buildHtml(scenes, { backdropDataUri }), { page: pageSize, outputUri });
     throwIfCancelled({ signal });
     const pdfPages = await parsePrintedPages(await fileStore.readBytes(outputUri), scenes.length);
     return { certificates, pdfPages, pageIndexes: plannedPages.map(({ pageIndex }) => pageIndex) };

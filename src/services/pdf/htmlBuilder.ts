@@ -7,7 +7,10 @@ import type { Scene } from '../../rendering/scene';
 import { listSceneResources } from '../../rendering/sceneResources';
 import type { ServiceContext } from '../serviceContext';
 
-export type HtmlBuilder = (scenes: Scene[], backdropDataUri?: string) => Promise<string>;
+type HtmlBuilder = (
+  scenes: Scene[],
+  options?: Pick<HtmlResources, 'backdropDataUri' | 'title'>,
+) => Promise<string>;
 
 export async function readImageDataUri(fileStore: FileStore, uri: string): Promise<string> {
   if (!fileStore.hasFile(uri))
@@ -22,9 +25,9 @@ export function createHtmlBuilder({
 }: Pick<ServiceContext, 'assetReader' | 'fileStore'>): HtmlBuilder {
   const base64ByModuleId: Record<number, string> = {};
   const imageDataUriByPath: Record<string, string> = {};
-  return async (scenes, backdropDataUri) => {
+  return async (scenes, options = {}) => {
     const { faceIds, latinFaceIds, imagePaths } = listSceneResources(scenes, {
-      hasSharedBackdrop: Boolean(backdropDataUri),
+      hasSharedBackdrop: Boolean(options.backdropDataUri),
     });
     const fontBase64ByFaceId: HtmlResources['fontBase64ByFaceId'] = {};
     for (const faceId of faceIds) {
@@ -35,6 +38,6 @@ export function createHtmlBuilder({
     for (const path of imagePaths) {
       imageDataUriByPath[path] ??= await readImageDataUri(fileStore, fileStore.getDocumentUri(path));
     }
-    return buildCertificateHtml(scenes, { fontBase64ByFaceId, imageDataUriByPath, backdropDataUri });
+    return buildCertificateHtml(scenes, { fontBase64ByFaceId, imageDataUriByPath, ...options });
   };
 }
