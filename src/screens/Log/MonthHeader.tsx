@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import type { LogCounts } from '../../db/logQueryRepository';
+import { useTranslation } from '../../hooks/useTranslation';
+import { SPACING } from '../../theme';
+
+interface MonthHeaderProps {
+  /** An ISO timestamp in the month. */
+  time: string;
+  counts: LogCounts;
+  isFirst: boolean;
+}
+
+export function MonthHeader({ time, counts, isFirst }: MonthHeaderProps): ReactElement {
+  const { t, formatDate } = useTranslation();
+  return (
+    <View style={[styles.header, !isFirst && styles.laterHeader]}>
+      <AppText role="heading" variant="heading">
+        {formatDate(time, 'monthYear')}
+      </AppText>
+      <AppText variant="detail" tone="secondary">
+        {t('log.totals', { issued: counts.issuedCount, delivered: counts.deliveredCount })}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    paddingBottom: SPACING.md,
+  },
+  laterHeader: { paddingTop: SPACING.xl },
+});
