@@ -12,6 +12,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => true }));
 jest.mock('expo-crypto', () => require('../fakes/expo/crypto'));
 jest.mock('expo-sqlite', () => ({}));
+jest.mock('react-native/Libraries/Utilities/DevSettings', () => ({ default: { addMenuItem: jest.fn() } }));
 
 beforeEach(() => switchStore.setState(switchStore.getInitialState()));
 
