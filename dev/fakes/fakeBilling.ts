@@ -45,6 +45,8 @@ export function createFakeBilling(store: FakeStore, clock: Clock): Billing {
     getEntitlement,
     restore: getEntitlement,
     openSubscriptionPage: waitForStore,
+    openTermsPage: waitForStore,
+    subscribeToChanges: () => () => {},
     async getPrices() {
       await waitForStore();
       return PRICES;
