@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { DetailRow } from '../../components/DetailRow';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
@@ -21,7 +21,8 @@ interface ProofContentProps {
   initialIndex: number;
 }
 
-export function ProofContent({
+/** Memoized, so that the progress of the generation does not draw the certificate again. */
+export const ProofContent = memo(function ProofContent({
   draft: { batch, design },
   report,
   initialIndex,
@@ -77,4 +78,4 @@ export function ProofContent({
       </RowGroup>
     </>
   );
-}
+});

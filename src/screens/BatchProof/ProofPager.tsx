@@ -37,9 +37,9 @@ export function ProofPager({
     .runOnJS(true)
     .activeOffsetX([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
     .failOffsetY([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
-    .onEnd(({ translationX }) => {
+    .onEnd(({ translationX }, isCompleted) => {
       const isForward = direction === 'rtl' ? translationX > 0 : translationX < 0;
-      movePage(isForward ? 1 : -1);
+      if (isCompleted) movePage(isForward ? 1 : -1);
     });
 
   return (
