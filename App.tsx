@@ -8,6 +8,7 @@ import { ScreenBackground } from './src/components/layouts/ScreenBackground';
 import { LoadingView } from './src/components/states/LoadingView';
 import { getDeviceLanguage } from './src/domain/deviceLocale';
 import { useCertificateFonts } from './src/hooks/useCertificateFonts';
+import { useEntitlementRefresh } from './src/hooks/useEntitlementRefresh';
 import { ServicesContext } from './src/hooks/useServiceContext';
 import { SettingsContext, useStoredSettings } from './src/hooks/useSettings';
 import { useStartupMaintenance } from './src/hooks/useStartupMaintenance';
@@ -30,6 +31,7 @@ function StartedApp({ context }: { context: ServiceContext }): ReactElement {
   const settings = useStoredSettings(context.database);
   const areFontsLoaded = useCertificateFonts();
   useStartupMaintenance(context, areFontsLoaded);
+  useEntitlementRefresh(context, areFontsLoaded);
   const language = settings.language ?? getDeviceLanguage(context.getLocales());
   return (
     <ServicesContext value={context}>
