@@ -5,11 +5,8 @@ import { issueCertificate } from '../../src/services/issueCertificate';
 import { createTestContext, type TestContext } from '../support/createTestContext';
 import { buildDraft } from '../support/factories';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/screenActions';
 import { TEST_TIME } from '../support/testTime';
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
 
 async function startCertificate(name: string = 'Amara Okafor'): Promise<void> {
   await pressButton('New certificate');
