@@ -1,9 +1,7 @@
+import { convertToAsciiDigits } from './digits';
+
 export const MIN_PHONE_DIGIT_COUNT = 6;
 export const MAX_PHONE_DIGIT_COUNT = 15;
-
-/** Arabic-Indic, Persian, Devanagari, Bengali and Thai. NFKC covers full-width digits. */
-const NON_ASCII_DIGITS = '٠١٢٣٤٥٦٧٨٩' + '۰۱۲۳۴۵۶۷۸۹' + '०१२३४५६७८९' + '০১২৩৪৫৬৭৮৯' + '๐๑๒๓๔๕๖๗๘๙';
-const NON_ASCII_DIGIT = new RegExp(`[${NON_ASCII_DIGITS}]`, 'g');
 
 // Joining the digits of "4.47701E+11", "555 0100 ext. 12" or "123456; 654321" would dial a stranger.
 const TEXT_BETWEEN_DIGITS = /\d[^\d\p{L}+,;]*[\p{L}+,;]\D*\d/u;
@@ -12,10 +10,7 @@ const OPTIONAL_TRUNK_PREFIX = /(\+\d{1,3})\s*\(0\)/;
 
 /** Returns ASCII digits with any leading `+`, or null unless `text` is one number of 6 to 15 digits. */
 export function parsePhone(text: string): string | null {
-  const asciiText = text
-    .normalize('NFKC')
-    .replace(NON_ASCII_DIGIT, (digit) => String(NON_ASCII_DIGITS.indexOf(digit) % 10))
-    .replace(OPTIONAL_TRUNK_PREFIX, '$1');
+  const asciiText = convertToAsciiDigits(text).replace(OPTIONAL_TRUNK_PREFIX, '$1');
   const digits = asciiText.replace(/\D/g, '');
   if (digits.length < MIN_PHONE_DIGIT_COUNT || digits.length > MAX_PHONE_DIGIT_COUNT) return null;
   if (TEXT_BETWEEN_DIGITS.test(asciiText) || asciiText.includes('@')) return null;

@@ -49,7 +49,7 @@ export function RosterPreview({
     useContentWidth() - HORIZONTAL_INSET - numberStyle.width,
   );
 
-  function renderCells(cells: string[], tone: TextTone): ReactElement[] {
+  function renderCells(cells: string[], tone?: TextTone): ReactElement[] {
     return cells.map((cell, index) => (
       <AppText
         key={index}
@@ -63,6 +63,8 @@ export function RosterPreview({
     ));
   }
 
+  const headers = mapping.columns.map(({ header }) => header);
+  const headerCells = renderCells(headers, 'secondary');
   return (
     <Card style={styles.card}>
       <ScrollView horizontal>
@@ -80,10 +82,7 @@ export function RosterPreview({
           </View>
           <View style={[styles.line, styles.headers]}>
             <View style={numberStyle} />
-            {renderCells(
-              mapping.columns.map(({ header }) => header),
-              'secondary',
-            )}
+            {headerCells}
           </View>
           {rows.map((row) => (
             <PressableSurface
@@ -102,7 +101,7 @@ export function RosterPreview({
               <AppText variant="caption" tone="secondary" isCentered numberOfLines={1} style={numberStyle}>
                 {row.rowNumber}
               </AppText>
-              {renderCells(row.cells, 'primary')}
+              {renderCells(row.cells)}
             </PressableSurface>
           ))}
         </View>

@@ -39,6 +39,7 @@ export function TableSettings({
     title: t('roster.rows.row', { number: row.rowNumber }),
     subtitle: summarizeRow(row),
   }));
+  const isNameJoined = hasColumnRole(mapping, 'firstName') && hasColumnRole(mapping, 'lastName');
   const nameOrder = mapping.isLastNameFirst ? 'lastNameFirst' : 'firstNameFirst';
 
   function toggleHeader(hasHeader: boolean): void {
@@ -85,7 +86,7 @@ export function TableSettings({
             onChange={(delimiter) => onChangeOptions({ delimiter })}
           />
         )}
-        {hasColumnRole(mapping, 'firstName') && hasColumnRole(mapping, 'lastName') && (
+        {isNameJoined && (
           <SettingChip
             icon="swap-horizontal-outline"
             title={t('roster.columns.nameOrder')}
