@@ -16,32 +16,44 @@ export interface TileAction {
 
 const ICON_SIZE = 24;
 
-/** A row of icon tiles. Tiles wrap when their labels need the room. */
-export function ActionTiles({ actions }: { actions: TileAction[] }): ReactElement {
+function ActionTile({ icon, label, onPress, isBusy, isDisabled }: TileAction): ReactElement {
   const cardStyle = useCardStyle();
   const colors = useColors();
   return (
+    <PressableSurface
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={isBusy || isDisabled}
+      onPress={onPress}
+      style={[cardStyle, styles.tile]}
+    >
+      <View style={styles.icon}>
+        {isBusy ? (
+          <ActivityIndicator color={colors.accentText} />
+        ) : (
+          <Icon name={icon} size={ICON_SIZE} tone="accent" />
+        )}
+      </View>
+      <AppText variant="captionStrong" isCentered>
+        {label}
+      </AppText>
+    </PressableSurface>
+  );
+}
+
+/** A row of icon tiles. They wrap in pairs when their labels need the room, so that four form a grid. */
+export function ActionTiles({ actions }: { actions: TileAction[] }): ReactElement {
+  const pairs = Array.from({ length: Math.ceil(actions.length / 2) }, (_, index) =>
+    actions.slice(2 * index, 2 * index + 2),
+  );
+  return (
     <View style={styles.row}>
-      {actions.map(({ icon, label, onPress, isBusy, isDisabled }) => (
-        <PressableSurface
-          key={icon}
-          aria-label={label}
-          aria-busy={isBusy}
-          disabled={isBusy || isDisabled}
-          onPress={onPress}
-          style={[cardStyle, styles.tile]}
-        >
-          <View style={styles.icon}>
-            {isBusy ? (
-              <ActivityIndicator color={colors.accentText} />
-            ) : (
-              <Icon name={icon} size={ICON_SIZE} tone="accent" />
-            )}
-          </View>
-          <AppText variant="captionStrong" isCentered>
-            {label}
-          </AppText>
-        </PressableSurface>
+      {pairs.map((pair, index) => (
+        <View key={index} style={[styles.pair, { flexGrow: pair.length }]}>
+          {pair.map((action) => (
+            <ActionTile key={action.icon} {...action} />
+          ))}
+        </View>
       ))}
     </View>
   );
@@ -49,8 +61,10 @@ export function ActionTiles({ actions }: { actions: TileAction[] }): ReactElemen
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  pair: { maxWidth: '100%', flexDirection: 'row', gap: SPACING.sm },
   tile: {
     flexGrow: 1,
+    flexShrink: 1,
     minWidth: 60,
     alignItems: 'center',
     gap: 6,

@@ -2,7 +2,7 @@ import type { Size } from '../domain/geometry';
 import type { TextLine } from './scene';
 import { fitText } from './text/fitText';
 import { placeText } from './text/placeText';
-import type { TextStyle } from './text/textStyle';
+import type { FittedText, TextStyle } from './text/textStyle';
 
 type CeremonyFields = Record<'name' | 'group', string>;
 
@@ -20,6 +20,13 @@ const BASE_STYLE = {
   letterSpacing: 0,
   align: 'center',
 } as const;
+
+/** `fitText` keeps the last two words together, so one word per line can be larger in a tall space. */
+function fitName(name: string, style: TextStyle, space: Size): FittedText {
+  const wrapped = fitText(name, style, space);
+  const stacked = fitText(name.replaceAll(' ', '\n'), style, space);
+  return stacked.fontSize > wrapped.fontSize ? stacked : wrapped;
+}
 
 /** Centres the name in `space`, on as many lines as make it largest, with the group beneath it. */
 export function layoutCeremonyName(texts: CeremonyFields, colors: CeremonyFields, space: Size): TextLine[] {
@@ -39,7 +46,7 @@ export function layoutCeremonyName(texts: CeremonyFields, colors: CeremonyFields
     color: colors.group,
   };
   const group = fitText(texts.group, groupStyle, { width, height: height * MAX_GROUP_HEIGHT_FRACTION });
-  const name = fitText(texts.name, nameStyle, { width, height: height - GROUP_GAP - group.height });
+  const name = fitName(texts.name, nameStyle, { width, height: height - GROUP_GAP - group.height });
   const nameY = (height - name.height - GROUP_GAP - group.height) / 2;
   const groupY = nameY + name.height + GROUP_GAP;
   return [

@@ -1,6 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { unzipSync } from 'fflate';
+import { readFakePdfPages } from '../fakes/fakePrinter';
 import type { TestContext } from '../support/createTestContext';
 import { renderApp } from '../support/renderApp';
+import { renderBatch } from '../support/renderBatch';
 import { buildPastedList } from '../support/rosters';
 import { chooseOption, enterText, pressButton } from '../support/screenActions';
 
@@ -57,4 +60,25 @@ test('check 4: a pasted table of 200 rows makes 200 certificates with consecutiv
       name: `Pupil ${index + 1}`,
     })),
   );
+});
+
+test('check 8: the ZIP of a batch of 5 holds 5 files', async () => {
+  const { shareSheet } = await renderBatch(5);
+  await pressButton('Export');
+  await chooseOption(/A file for each person/);
+
+  await pressButton('Share ZIP');
+
+  await waitFor(() => expect(shareSheet.sharedFiles).toHaveLength(1));
+  expect(Object.keys(unzipSync(shareSheet.sharedFiles[0].bytes))).toHaveLength(5);
+});
+
+test('check 8: the merged PDF of a batch of 5 has 5 pages', async () => {
+  const { shareSheet } = await renderBatch(5);
+  await pressButton('Export');
+
+  await pressButton('Share PDF');
+
+  await waitFor(() => expect(shareSheet.sharedFiles).toHaveLength(1));
+  expect(await readFakePdfPages(shareSheet.sharedFiles[0].bytes)).toHaveLength(5);
 });

@@ -21,6 +21,10 @@ interface BatchEntryRowProps extends BatchEntry {
 /** In a narrower window, or with larger text, the name needs the room. */
 const MIN_WINDOW_WIDTH_FOR_INITIALS = 360;
 
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0').replaceAll('-', '\u2011');
+}
+
 export const BatchEntryRow = memo(function BatchEntryRow({
   isFirst,
   isLast,
@@ -32,7 +36,7 @@ export const BatchEntryRow = memo(function BatchEntryRow({
   const { width, fontScale } = useWindowDimensions();
   const rowProps = {
     title: entry.name,
-    subtitle: [entry.group, entry.serial].filter(Boolean).join(' · '),
+    subtitle: [entry.group, preventLineBreaks(entry.serial)].filter(Boolean).join(' · '),
     trailing: <CertificateStatusBadge status={entry.status} />,
   };
   const initials = width / fontScale >= MIN_WINDOW_WIDTH_FOR_INITIALS && (

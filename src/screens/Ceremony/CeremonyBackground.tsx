@@ -34,6 +34,6 @@ export function CeremonyBackground({ children }: { children: ReactNode }): React
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, overflow: 'hidden', backgroundColor: CEREMONY_COLORS.backgroundEdge },
+  screen: { flex: 1, backgroundColor: CEREMONY_COLORS.backgroundEdge },
   content: { flex: 1 },
 });

@@ -42,11 +42,11 @@ export function StepGestureArea({ onStep, children }: StepGestureAreaProps): Rea
 
   return (
     <GestureDetector gesture={Gesture.Race(swipe, tap)}>
-      <View collapsable={false} style={styles.fill}>
+      <View collapsable={false} style={styles.area}>
         <Animated.View style={[styles.fill, dragStyle]}>{children}</Animated.View>
       </View>
     </GestureDetector>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ area: { flex: 1, overflow: 'hidden' }, fill: { flex: 1 } });

@@ -36,7 +36,7 @@ export function MessageCard({
             {sender.buildMessage(certificate)}
           </AppText>
         </View>
-        <Icon name="pencil-outline" size={18} tone="accent" />
+        <Icon name="create-outline" size={20} tone="accent" />
       </PressableSurface>
       <PromptSheet
         isOpen={isEditing}

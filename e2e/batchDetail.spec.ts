@@ -1,0 +1,45 @@
+import { unzipSync } from 'fflate';
+import { buildRecipients } from '../test/support/factories';
+import { captureDownload, expect, readPdfText, test } from './support';
+import { getButton } from './support/editor';
+import { openStoredBatch } from './support/storedBatch';
+
+test('a selection is exported as a merged PDF and as a ZIP, in list order', async ({ page }) => {
+  await openStoredBatch(page, { recipients: buildRecipients(5) });
+  await getButton(page, 'Select').click();
+  for (const name of ['Diego Alvarez', 'Ben Carter']) await page.getByRole('checkbox', { name }).click();
+
+  await getButton(page, 'Export').click();
+  const pdf = await captureDownload(page, () => getButton(page, 'Share PDF').click());
+  await getButton(page, 'Export').click();
+  await page.getByRole('radio', { name: 'A file for each person' }).click();
+  const zip = await captureDownload(page, () => getButton(page, 'Share ZIP').click());
+
+  expect(readPdfText(pdf.bytes).replaceAll(' ', '').split('\f')).toEqual([
+    expect.stringContaining('BenCarter'),
+    expect.stringContaining('DiegoAlvarez'),
+    '',
+  ]);
+  expect(Object.keys(unzipSync(zip.bytes))).toEqual([
+    'No. 2027-0002 Ben Carter.pdf',
+    'No. 2027-0004 Diego Alvarez.pdf',
+  ]);
+});
+
+test('Ceremony steps forward on a swipe or a tap, and back on a tap at the left', async ({ page }) => {
+  await openStoredBatch(page, { recipients: buildRecipients(3) });
+  await getButton(page, 'Ceremony').click();
+  await page.getByText('1 of 3', { exact: true }).waitFor();
+
+  await page.mouse.move(300, 420);
+  await page.mouse.down();
+  await page.mouse.move(120, 420, { steps: 6 });
+  await page.mouse.up();
+  await expect(page.getByRole('heading', { name: 'Ben Carter' })).toBeVisible();
+
+  await page.mouse.click(300, 420);
+  await expect(page.getByRole('heading', { name: 'Chloe Nguyen' })).toBeVisible();
+
+  await page.mouse.click(50, 420);
+  await expect(page.getByRole('heading', { name: 'Ben Carter' })).toBeVisible();
+});
