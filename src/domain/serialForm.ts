@@ -1,3 +1,4 @@
+import { convertToAsciiDigits } from './digits';
 import type { SerialFormat } from './serial';
 
 export const MAX_SERIAL_AFFIX_LENGTH = 16;
@@ -24,7 +25,7 @@ const AMBIGUOUS_SUFFIX = /^\d/;
 
 /** Returns NaN unless `text` is a whole number. */
 export function parseSeqNo(text: string): number {
-  const digits = text.normalize('NFKC').trim();
+  const digits = convertToAsciiDigits(text).trim();
   return /^\d+$/.test(digits) ? Number(digits) : NaN;
 }
 

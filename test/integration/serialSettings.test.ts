@@ -108,6 +108,7 @@ test('a serial in any valid format determines its year and seqNo', () => {
 test.each([
   [' 042 ', 42],
   ['４２', 42],
+  ['٤٢', 42],
   ['', NaN],
   ['1e3', NaN],
   ['-5', NaN],

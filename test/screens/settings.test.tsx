@@ -41,6 +41,7 @@ describe('Settings', () => {
   test.each([
     ['Paper size', 'US Letter', { paper: 'letter' }],
     ['Appearance', 'Dark', { appearance: 'dark' }],
+    ['Language', 'Deutsch', { language: 'de' }],
     ['Language', 'Device language', { language: null }],
   ])('%s stores the option %s', async (row, option, expected) => {
     const { database } = await openSettings({}, { language: 'en' });
@@ -99,6 +100,15 @@ describe('Paywall', () => {
     await pressButton('Continue');
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('a pending purchase disables a second one', async () => {
+    await openSettings({ storeResponse: 'pending' });
+    await pressButton('Conferra Pro');
+
+    await pressButton('Continue');
+
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
   });
 
   test('Try again loads the prices once the store is reachable', async () => {

@@ -47,7 +47,9 @@ export function OfferView({ feature, purchase }: OfferViewProps): ReactElement {
         <Button
           label={t('common.continue')}
           isBusy={purchase.isRunning}
-          isDisabled={prices.status === 'loading' || restore.isRunning}
+          isDisabled={
+            prices.status === 'loading' || restore.isRunning || purchase.outcome?.status === 'pending'
+          }
           onPress={() => purchase.run(plan)}
         />
       )}

@@ -8,7 +8,7 @@ import { ScreenBackground } from '../../components/layouts/ScreenBackground';
 import { useSidePadding } from '../../hooks/useContentWidth';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useStackNavigation } from '../../navigation/routes';
-import { SPACING } from '../../theme';
+import { SIZES, SPACING } from '../../theme';
 
 interface PaywallLayoutProps {
   /** Why the paywall opened. */
@@ -42,12 +42,12 @@ export function PaywallLayout({ reason, footer, children }: PaywallLayoutProps):
             <AppText variant="detail" tone="secondary" isCentered>
               {t('pro.alwaysFree')}
             </AppText>
-            <View style={styles.closeButton}>
-              <IconButton icon="close" label={t('common.close')} onPress={navigation.goBack} />
-            </View>
           </View>
           {children}
         </ScrollView>
+        <View style={styles.closeButton}>
+          <IconButton icon="close" label={t('common.close')} onPress={navigation.goBack} />
+        </View>
       </View>
       <View style={[styles.footer, { paddingHorizontal, paddingBottom: bottom + SPACING.xs }]}>{footer}</View>
     </ScreenBackground>
@@ -56,8 +56,8 @@ export function PaywallLayout({ reason, footer, children }: PaywallLayoutProps):
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { flexGrow: 1, gap: SPACING.md, paddingVertical: SPACING.sm },
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md, paddingVertical: SPACING.sm },
   header: { alignItems: 'center', gap: SPACING.xs },
-  closeButton: { position: 'absolute', top: 0, end: 0 },
+  closeButton: { position: 'absolute', top: SPACING.sm, end: SIZES.gutter },
   footer: { gap: SPACING.sm, paddingTop: SPACING.sm },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -13,9 +13,13 @@ import { COMPACT_FONT_SCALE, SPACING } from '../../theme';
 import { AffixFields } from './AffixFields';
 import { useSerialForm } from './useSerialForm';
 
+/** In a shorter window, a pinned example and the keyboard would leave no room for the focused field. */
+const MIN_PINNING_WINDOW_HEIGHT = 660;
+
 export function SerialFormatScreen(): ReactElement {
   const { t } = useTranslation();
   const form = useSerialForm();
+  const isExamplePinned = useWindowDimensions().height >= MIN_PINNING_WINDOW_HEIGHT;
   const exampleCard = (
     <Card style={styles.example}>
       <AppText variant="caption" tone="secondary" isCentered maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
@@ -35,9 +39,10 @@ export function SerialFormatScreen(): ReactElement {
   return (
     <ScrollLayout
       title={t('serialFormat.title')}
-      pinned={exampleCard}
+      pinned={isExamplePinned && exampleCard}
       footer={<Button label={t('common.save')} isDisabled={!form.canSave} onPress={form.saveChanges} />}
     >
+      {!isExamplePinned && exampleCard}
       <AffixFields form={form} />
       <FieldFrame label={t('serialFormat.year')}>
         <SegmentedControl
@@ -65,7 +70,7 @@ export function SerialFormatScreen(): ReactElement {
         selectTextOnFocus
         onChangeText={form.setSeqNoText}
       />
-      <Notice tone="neutral" message={t('serialFormat.issuedUnchanged')} />
+      <Notice tone="info" message={t('serialFormat.issuedUnchanged')} />
     </ScrollLayout>
   );
 }
