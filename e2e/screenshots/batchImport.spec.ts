@@ -48,6 +48,16 @@ test('Batch import from a file', async ({ page }) => {
   await page.getByText('Name order').waitFor();
   await saveScreenshot(page, 'import-name-order');
 
+  await getButton(page, 'Preview 3 certificates').click();
+  await page.getByText('All text fits').waitFor();
+  await saveScreenshot(page, 'proof-clear');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
+  await pasteRoster(page, 'Class,Phone\n4A,07700 900114');
+  await page.getByText('Which column has the names?').waitFor();
+  await saveScreenshot(page, 'import-no-name-column');
+
   await getButton(page, 'Back').click();
   await pasteRoster(
     page,

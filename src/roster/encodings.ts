@@ -30,6 +30,8 @@ export interface EncodingPreview {
 }
 
 export const REPLACEMENT_CHARACTER = '\ufffd';
+/** The replacement character of a decoder, or a control character other than whitespace. */
+export const UNPRINTABLE_CHARACTER = /[\ufffd\u0000-\u0008\u000e-\u001f\u007f-\u009f]/;
 
 const PREVIEW_BYTE_COUNT = 2048;
 const PREVIEW_CELL_COUNT = 4;
@@ -66,6 +68,6 @@ export function listEncodingPreviews(bytes: Uint8Array, language: LanguageTag): 
   const getRank = ({ languages }: EncodingPreview): number => (languages.includes(language) ? 0 : 1);
   return (Object.keys(ENCODING_LANGUAGES) as RosterEncoding[])
     .map((encoding) => buildPreview(sample, encoding))
-    .filter(({ encoding, text }) => encoding === 'utf-8' || !text.includes(REPLACEMENT_CHARACTER))
+    .filter(({ encoding, text }) => encoding === 'utf-8' || !UNPRINTABLE_CHARACTER.test(text))
     .sort((first, second) => getRank(first) - getRank(second));
 }

@@ -1,8 +1,7 @@
-import type { RecipientFields } from '../domain/records';
+import type { FieldMap } from '../domain/records';
+import { UNPRINTABLE_CHARACTER } from './encodings';
 import type { RosterRow, RosterTable, RowProblem } from './types';
 
-/** The replacement character of a decoder, or a control character other than whitespace. */
-const UNPRINTABLE_CHARACTER = /[\ufffd\u0000-\u0008\u000e-\u001f\u007f-\u009f]/;
 /** UTF-8 that an earlier program read as Windows-1252: "JosÃ©", "Oâ€™Neil", "Ð˜Ð²Ð°Ð½". */
 const MOJIBAKE = /[ÂÃÄÅÐÑ][\u00a1-\u00ba\u00bc-\u00bf]|â€/;
 /** Excel writes "?" for each character that the code page of a CSV file lacks. */
@@ -30,14 +29,12 @@ export function findShiftedRows(
 }
 
 /** Returns the sign that `row` was damaged or is no recipient. A row that the user has fixed is trusted. */
-export function findDamage(
-  row: RosterRow,
-  { name, group, organization, extra }: RecipientFields,
-): RowProblem | null {
-  const printedText = [name, group, organization, ...Object.values(extra)].join(' ');
-  if (UNPRINTABLE_CHARACTER.test(printedText)) return 'garbledText';
+export function findDamage(row: RosterRow, { columns }: FieldMap, name: string): RowProblem | null {
+  const usedCells = row.cells.filter((_, index) => columns[index]?.role !== 'ignored');
+  const usedText = usedCells.join(' ');
+  if (UNPRINTABLE_CHARACTER.test(usedText)) return 'garbledText';
   if (row.isFixed) return null;
-  if (MOJIBAKE.test(printedText) || LOST_CHARACTERS.test(name)) return 'garbledText';
-  if (row.cells.some((cell) => UNCLOSED_QUOTE.test(cell))) return 'unclosedQuote';
+  if (MOJIBAKE.test(usedText) || LOST_CHARACTERS.test(name)) return 'garbledText';
+  if (usedCells.some((cell) => UNCLOSED_QUOTE.test(cell))) return 'unclosedQuote';
   return SUMMARY_LABEL.test(name) ? 'summaryRow' : null;
 }

@@ -43,7 +43,7 @@ export function validateRow(
   const phoneProblem = phoneText !== '' && recipient.phone === null ? 'phoneInvalid' : null;
   return {
     recipient,
-    problem: findNameProblem(recipient.name) ?? findDamage(row, recipient) ?? phoneProblem,
+    problem: findNameProblem(recipient.name) ?? findDamage(row, fieldMap, recipient.name) ?? phoneProblem,
   };
 }
 

@@ -23,6 +23,8 @@ const PREVIEW_ROW_COUNT = 20;
 const ROW_NUMBER_WIDTH = SPACING.xl;
 /** The border of the card and the padding of a row, on both sides. */
 const HORIZONTAL_INSET = 2 * (1 + SPACING.sm);
+/** Keeps the digit groups of a phone number in order in a right-to-left layout. */
+const LEFT_TO_RIGHT_MARK = '\u200e';
 /** Reserves the width of the chevron in a role button. */
 const CHEVRON_SPACE = '    ';
 
@@ -38,6 +40,7 @@ export function RosterPreview({
   const { fontScale } = useWindowDimensions();
   const rows = review.dataRows.slice(0, PREVIEW_ROW_COUNT);
   const invalidRowNumbers = review.invalidRows.slice(0, PREVIEW_ROW_COUNT).map(({ rowNumber }) => rowNumber);
+  const phoneIndex = mapping.columns.findIndex(({ role }) => role === 'phone');
   const numberStyle = { width: ROW_NUMBER_WIDTH * fontScale };
   const widths = stretchWidths(
     mapping.columns.map(({ header, role }, index) =>
@@ -58,7 +61,7 @@ export function RosterPreview({
         numberOfLines={1}
         style={[styles.cell, { width: widths[index] }]}
       >
-        {cell}
+        {index === phoneIndex ? LEFT_TO_RIGHT_MARK + cell : cell}
       </AppText>
     ));
   }

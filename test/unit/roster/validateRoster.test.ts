@@ -13,6 +13,7 @@ test.each([
   ['Tom Reed, Jr.,4A', 'extraCells'],
   ['Jos\ufffd Ruiz,4A', 'garbledText'],
   ['JosÃ© Ruiz,4A', 'garbledText'],
+  ['Eva Leb\u009cuf,4A', 'garbledText'],
   ['?ucja Nowak,4A', 'garbledText'],
   ['Total: 2,', 'summaryRow'],
   ['#N/A,4A', 'nameEmpty'],
