@@ -1,4 +1,5 @@
 // Pages are explicit, because WebKit does not repeat a table header when it breaks a table.
+import type { Translator } from '../../i18n/translator';
 import { escapeHtml } from '../../rendering/html/markup';
 import { LOG_COLUMNS, type LogCell, type LogTable } from './logTable';
 
@@ -10,9 +11,10 @@ const LINE_HEIGHT = 1.2;
 const CELL_HEIGHT = 27;
 /** The width in px that one unit of column width has on the narrowest paper, less padding and wrapping loss. */
 const COLUMN_UNIT_WIDTH = 4.2;
-const NARROW_CHARACTER_EMS = 0.62;
-/** Hangul, CJK and the scripts between them, which are taken to be 1 em wide. */
-const WIDE_CHARACTER = /[\u1100-\u11FF\u2E80-\uFFEF]/;
+/** Estimated character widths in em, since system fonts cannot be measured. */
+const CHARACTER_WIDTHS = { fullWidth: 1, uppercase: 0.85, other: 0.55 };
+const FULL_WIDTH_CHARACTER = /[\u1100-\u11FF\u2E80-\uFFEF]/;
+const STATUS_COLUMN_INDEX = LOG_COLUMNS.findIndex(({ headerKey }) => headerKey === 'log.status');
 const TOTAL_COLUMN_WIDTH = LOG_COLUMNS.reduce((sum, { width }) => sum + width, 0);
 
 const STYLE = `
@@ -25,26 +27,44 @@ header p { flex: 1; margin: 0 14px; overflow: hidden; text-overflow: ellipsis; f
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 th, td { padding: 0 6px; text-align: start; border-bottom: 1px solid #CBD5E1; }
 th { background: #E0E7FF; color: #4338CA; }
-table div { display: flex; align-items: center; height: ${CELL_HEIGHT}px; word-break: break-word; }`;
+table div { display: flex; align-items: center; height: ${CELL_HEIGHT}px; word-break: break-word; }
+.scaled { justify-content: center; }
+.scaled span { flex: none; }
+.voided { color: #B91C1C; }`;
 
 export function countPages(rowCount: number): number {
   return Math.ceil(rowCount / ROWS_PER_PAGE);
 }
 
-/** Rows have a fixed height, so a text that needs more than the area of its cell gets a smaller font. */
-function getFontSize(text: string, columnWidth: number): number {
-  const textWidthInEms = text.length * (WIDE_CHARACTER.test(text) ? 1 : NARROW_CHARACTER_EMS);
-  const cellArea = columnWidth * COLUMN_UNIT_WIDTH * CELL_HEIGHT;
-  return Math.min(FONT_SIZE, Math.sqrt(cellArea / (textWidthInEms * LINE_HEIGHT)));
+function getCharacterWidth(text: string): number {
+  if (FULL_WIDTH_CHARACTER.test(text)) return CHARACTER_WIDTHS.fullWidth;
+  return text === text.toUpperCase() ? CHARACTER_WIDTHS.uppercase : CHARACTER_WIDTHS.other;
 }
 
-function buildRow(tagName: 'th' | 'td', texts: string[]): string {
-  const cells = texts.map((text, columnIndex) => {
-    const fontSize = getFontSize(text, LOG_COLUMNS[columnIndex].width);
-    const style = fontSize < FONT_SIZE ? ` style="font-size:${fontSize.toFixed(1)}px"` : '';
-    return `<${tagName}><div${style}><bdi>${escapeHtml(text)}</bdi></div></${tagName}>`;
+/** Rows have a fixed height, so a text that needs more than the area of its cell is scaled down. */
+function buildCellContent(text: string, columnWidth: number): string {
+  const content = `<bdi>${escapeHtml(text)}</bdi>`;
+  const textArea = text.length * getCharacterWidth(text) * LINE_HEIGHT * FONT_SIZE ** 2;
+  const cellArea = columnWidth * COLUMN_UNIT_WIDTH * CELL_HEIGHT;
+  if (textArea <= cellArea) return `<div>${content}</div>`;
+  // Unlike `font-size`, a transform is not limited by the minimum font size of the Android WebView.
+  const scale = Math.sqrt(cellArea / textArea);
+  return `<div class="scaled"><span style="width:${100 / scale}%;transform:scale(${scale})">${content}</span></div>`;
+}
+
+function buildCells(tagName: 'th' | 'td', texts: string[]): string {
+  return texts
+    .map((text, index) => `<${tagName}>${buildCellContent(text, LOG_COLUMNS[index].width)}</${tagName}>`)
+    .join('');
+}
+
+function buildRows({ t, formatDate }: Translator, rows: LogCell[][]): string[] {
+  const voidedText = t('log.voided');
+  return rows.map((cells) => {
+    const texts = cells.map((cell) => (cell instanceof Date ? formatDate(cell, 'medium') : (cell ?? '')));
+    const isVoided = texts[STATUS_COLUMN_INDEX] === voidedText;
+    return `<tr${isVoided ? ' class="voided"' : ''}>${buildCells('td', texts)}</tr>`;
   });
-  return `<tr>${cells.join('')}</tr>`;
 }
 
 function buildPage(
@@ -52,17 +72,15 @@ function buildPage(
   rows: LogCell[][],
   pageIndex: number,
 ): string {
-  const { t, formatDate } = translator;
-  const formatCell = (cell: LogCell): string =>
-    cell instanceof Date ? formatDate(cell, 'medium') : (cell ?? '');
+  const { t } = translator;
   const pageLabel = t('log.export.page', { current: pageIndex + 1, total: countPages(rowCount) });
   const headerTexts = LOG_COLUMNS.map(({ headerKey }) => t(headerKey));
   return [
     `<section class="page"><header><h1>${escapeHtml(t('log.export.documentTitle'))}</h1>`,
     `<p>${escapeHtml(description)}</p>${escapeHtml(pageLabel)}</header><table>`,
     ...LOG_COLUMNS.map(({ width }) => `<col style="width:${(100 * width) / TOTAL_COLUMN_WIDTH}%">`),
-    `<thead>${buildRow('th', headerTexts)}</thead><tbody>`,
-    ...rows.map((cells) => buildRow('td', cells.map(formatCell))),
+    `<thead><tr>${buildCells('th', headerTexts)}</tr></thead><tbody>`,
+    ...buildRows(translator, rows),
     '</tbody></table></section>',
   ].join('');
 }

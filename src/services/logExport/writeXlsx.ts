@@ -13,6 +13,8 @@ const FIRST_DATA_ROW_NUMBER = 2;
 const COLUMN_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 /** Captures the style index of the date cell in the placeholder row. */
 const PLACEHOLDER_ROW = /<row r="2"[^>]*><c r="A2" s="(\d+)"/;
+/** Captures the used range of the worksheet up to its last row number. */
+const DIMENSION_END = /(<dimension ref="A1:[A-Z])\d+/;
 const DAY_MS = 86_400_000;
 const EXCEL_EPOCH_MS = Date.UTC(1899, 11, 30);
 /** Characters that XML cannot hold, and an underscore that would be read as the start of an `_xHHHH_` escape. */
@@ -21,11 +23,8 @@ const ESCAPED_CHARACTERS = /[^\t\n\u0020-\uFFFD]|_(?=x[\da-f]{4}_)/gi;
 /** Returns the files of a workbook that has the header row and a placeholder row with one date. */
 function buildWorkbookParts({ translator: { t, direction }, rowCount }: LogTable): Unzipped {
   const { utils, write } = loadSheetJs();
-  const sheet = utils.aoa_to_sheet([LOG_COLUMNS.map(({ headerKey }) => t(headerKey)), [new Date(0)]], {
-    dense: true,
-  });
+  const sheet = utils.aoa_to_sheet([LOG_COLUMNS.map(({ headerKey }) => t(headerKey)), [new Date(0)]]);
   const reference = utils.encode_range({ r: 0, c: 0 }, { r: rowCount, c: LOG_COLUMNS.length - 1 });
-  sheet['!ref'] = reference;
   sheet['!autofilter'] = { ref: reference };
   sheet['!cols'] = LOG_COLUMNS.map(({ width }) => ({ wch: width }));
   const workbook = utils.book_new();
@@ -34,11 +33,14 @@ function buildWorkbookParts({ translator: { t, direction }, rowCount }: LogTable
   return unzipSync(new Uint8Array(write(workbook, { type: 'array', bookType: 'xlsx' })));
 }
 
-function splitSheetXml(xml: string): { head: string; tail: string; dateStyleIndex: string } {
+function splitSheetXml(
+  xml: string,
+  rowCount: number,
+): { head: string; tail: string; dateStyleIndex: string } {
   const match = PLACEHOLDER_ROW.exec(xml);
   if (!match) throw new Error(`xml must match ${PLACEHOLDER_ROW}, received ${xml}`);
   return {
-    head: xml.slice(0, match.index),
+    head: xml.slice(0, match.index).replace(DIMENSION_END, (_, prefix) => `${prefix}${rowCount + 1}`),
     tail: xml.slice(xml.indexOf(SHEET_DATA_END)),
     dateStyleIndex: match[1],
   };
@@ -74,7 +76,7 @@ function addZipEntry(zip: Zip, path: string): ZipDeflate {
 
 export async function writeXlsx({ fileStore }: ServiceContext, table: LogTable, uri: string): Promise<void> {
   const { [SHEET_PATH]: sheetBytes, ...otherParts } = buildWorkbookParts(table);
-  const { head, tail, dateStyleIndex } = splitSheetXml(strFromU8(sheetBytes));
+  const { head, tail, dateStyleIndex } = splitSheetXml(strFromU8(sheetBytes), table.rowCount);
   const encoder = new TextEncoder();
   const file = fileStore.openWriter(uri);
   try {

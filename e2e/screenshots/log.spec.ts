@@ -1,0 +1,72 @@
+import type { Page } from '@playwright/test';
+import { expect, openApp, saveScreenshot, saveScreenshotVariants, setSwitches, test } from '../support';
+import { getInput } from '../support/editor';
+
+function pressButton(page: Page, name: string): Promise<void> {
+  return page.getByRole('button', { name }).last().click();
+}
+
+test('Log before the first certificate', async ({ page }) => {
+  await openApp(page);
+  await page.getByRole('tab', { name: 'Log' }).click();
+  await saveScreenshot(page, 'log-empty');
+});
+
+test('Log with its search, dates and free export', async ({ page }) => {
+  await openApp(page, { sampleData: 'small' });
+  await page.getByRole('tab', { name: 'Log' }).click();
+  await saveScreenshotVariants(page, 'log');
+
+  await page.getByRole('searchbox').fill('ey');
+  await saveScreenshot(page, 'log-search');
+  await pressButton(page, 'Daniel Reyes');
+  await saveScreenshot(page, 'log-voided-entry');
+  await pressButton(page, 'Close');
+
+  await page.getByRole('searchbox').fill('margret');
+  await saveScreenshot(page, 'log-similar-matches');
+  await page.getByRole('searchbox').fill('qzxwv');
+  await saveScreenshot(page, 'log-no-match');
+  await pressButton(page, 'Show all entries');
+
+  await pressButton(page, 'Export log');
+  await saveScreenshotVariants(page, 'log-export-free');
+  await pressButton(page, 'Close');
+
+  await page.getByRole('radio', { name: 'Dates…' }).click();
+  await saveScreenshot(page, 'log-dates');
+  await pressButton(page, 'From');
+  await page.getByTestId('calendar').fill('2099-01-01');
+  await pressButton(page, 'Done');
+  await saveScreenshot(page, 'log-dates-reversed');
+  await pressButton(page, 'Last month');
+  await pressButton(page, 'Export log');
+  await saveScreenshot(page, 'log-export-needs-pro');
+});
+
+test('Log with a corrected entry, and its export with Pro', async ({ page }) => {
+  await openApp(page, { sampleData: 'small', ownedPlan: 'lifetime' });
+  await page.getByRole('tab', { name: 'Log' }).click();
+  await pressButton(page, '-0028');
+  await pressButton(page, 'Correct');
+  await getInput(page, 'Recipient name').fill('Maria Fernanda de Albuquerque Cavalcanti');
+  await pressButton(page, 'Save correction');
+  await pressButton(page, 'I understand');
+  await expect(page.getByText('Correction saved')).toBeVisible();
+  await pressButton(page, 'Back');
+  await saveScreenshotVariants(page, 'log-corrected-entry');
+
+  await pressButton(page, 'Export log');
+  await page.getByRole('radio', { name: 'PDF' }).click();
+  await saveScreenshot(page, 'log-export-pro');
+
+  // The print request is held, so that the progress sheet stays open.
+  await page.route('**/print', async (route) => {
+    await saveScreenshot(page, 'log-export-progress');
+    await setSwitches(page, { diskFull: true });
+    await route.fallback();
+  });
+  await pressButton(page, 'Share');
+  await expect(page.getByText('out of storage')).toBeVisible();
+  await saveScreenshot(page, 'log-export-failed');
+});
