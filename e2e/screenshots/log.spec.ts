@@ -47,7 +47,7 @@ test('Log with its search, dates and free export', async ({ page }) => {
 test('Log with a corrected entry, and its export with Pro', async ({ page }) => {
   await openApp(page, { sampleData: 'small', ownedPlan: 'lifetime' });
   await page.getByRole('tab', { name: 'Log' }).click();
-  await pressButton(page, '-0028');
+  await pressButton(page, 'Kavya Sharma');
   await pressButton(page, 'Correct');
   await getInput(page, 'Recipient name').fill('Maria Fernanda de Albuquerque Cavalcanti');
   await pressButton(page, 'Save correction');

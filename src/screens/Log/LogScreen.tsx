@@ -5,7 +5,7 @@ import { ListLayout } from '../../components/layouts/ListLayout';
 import { Notice } from '../../components/Notice';
 import { SearchField } from '../../components/SearchField';
 import type { EmptyViewProps } from '../../components/states/EmptyView';
-import { hasLogEntries } from '../../db/logQueryRepository';
+import { hasLogEntries, type LogFilter } from '../../db/logQueryRepository';
 import type { LogEntry } from '../../domain/records';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -22,7 +22,7 @@ export function LogScreen(): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [period, setPeriod] = useState<LogPeriod>('all');
-  const [isExportOpen, setIsExportOpen] = useState(false);
+  const [exportFilter, setExportFilter] = useState<LogFilter | null>(null);
   const [voidedEntry, setVoidedEntry] = useState<LogEntry | null>(null);
   const hasEntries = useDatabaseQuery(hasLogEntries);
   const { listing, filterKey, loadMoreEntries } = useLogListing(period, query);
@@ -76,7 +76,7 @@ export function LogScreen(): ReactElement {
               icon="share-outline"
               label={t('log.export.action')}
               isDisabled={listing === null}
-              onPress={() => setIsExportOpen(true)}
+              onPress={() => setExportFilter(listing?.filter ?? null)}
             />
           )
         }
@@ -102,8 +102,8 @@ export function LogScreen(): ReactElement {
         }}
         empty={hasEntries ? noMatchView : emptyLogView}
       />
-      {isExportOpen && listing && (
-        <LogExportSheet filter={listing.filter} query={query} onClose={() => setIsExportOpen(false)} />
+      {exportFilter && (
+        <LogExportSheet filter={exportFilter} query={query} onClose={() => setExportFilter(null)} />
       )}
       {voidedEntry && <VoidedEntrySheet entry={voidedEntry} onClose={() => setVoidedEntry(null)} />}
     </>

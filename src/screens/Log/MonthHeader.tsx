@@ -19,9 +19,11 @@ export function MonthHeader({ time, counts, isFirst }: MonthHeaderProps): ReactE
       <AppText role="heading" variant="heading">
         {formatDate(time, 'monthYear')}
       </AppText>
-      <AppText variant="detail" tone="secondary">
-        {t('log.totals', { issued: counts.issuedCount, delivered: counts.deliveredCount })}
-      </AppText>
+      {counts.issuedCount > 0 && (
+        <AppText variant="detail" tone="secondary">
+          {t('log.totals', { issued: counts.issuedCount, delivered: counts.deliveredCount })}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -33,6 +35,7 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     justifyContent: 'space-between',
     columnGap: SPACING.md,
+    paddingTop: SPACING.xs,
     paddingBottom: SPACING.md,
   },
   laterHeader: { paddingTop: SPACING.xl },
