@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { buildSampleRecipients } from '../../dev/sampleData/sampleContent';
 import { buildPastedList } from '../../test/support/rosters';
 import { chooseFile, openApp, reloadApp, saveScreenshot, saveScreenshotVariants, test } from '../support';
@@ -5,6 +6,16 @@ import { openNewBatch } from '../support/batchImport';
 import { getButton, getInput } from '../support/editor';
 import { openSampleBatch } from '../support/sampleBatch';
 import { openStoredBatch } from '../support/storedBatch';
+
+/** Lengthens the pause between the chunks of a bulk write, so that its progress lasts for a screenshot. */
+async function delayTimers(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    const startTimer = window.setTimeout;
+    Object.assign(window, {
+      setTimeout: (callback: () => void, delayMs = 0) => startTimer(callback, Math.max(delayMs, 160)),
+    });
+  });
+}
 
 test('Batch detail, its search and its selection', async ({ page }) => {
   await openSampleBatch(page);
@@ -82,7 +93,9 @@ test('A large batch, from its interruption to a bulk delivery', async ({ page })
   await getButton(page, 'Select').click();
   await getButton(page, 'Select all').click();
   await getButton(page, 'Mark delivered').click();
+  await delayTimers(page);
   await page.getByRole('dialog').getByRole('button', { name: 'Mark delivered' }).click();
+  await saveScreenshot(page, 'batch-detail-delivering');
   await page.getByText('6000 / 6000').waitFor();
   await saveScreenshot(page, 'batch-detail-all-delivered');
 });

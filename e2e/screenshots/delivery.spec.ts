@@ -1,3 +1,4 @@
+import { createTranslator } from '../../src/i18n/translator';
 import { buildRecipient } from '../../test/support/factories';
 import { emulateDevice, saveScreenshot, saveScreenshotVariants, setSwitches, test } from '../support';
 import { getButton } from '../support/editor';
@@ -40,6 +41,18 @@ test('Send in order without SMS and on a full disk', async ({ page }) => {
   await getButton(page, 'Mark delivered').click();
   await page.getByRole('alert').waitFor();
   await saveScreenshot(page, 'send-disk-full');
+});
+
+test('Batch detail, Send in order and Ceremony in Arabic', async ({ page }) => {
+  const { t } = createTranslator('ar');
+  await openSampleBatch(page, { locale: 'ar' });
+  await saveScreenshot(page, 'batch-detail-rtl');
+  await getButton(page, t('ceremony.title')).click();
+  await saveScreenshot(page, 'ceremony-rtl');
+  await getButton(page, t('common.close')).click();
+  await getButton(page, t('sending.title')).click();
+  await getButton(page, t('sending.skip')).click({ trial: true });
+  await saveScreenshot(page, 'send-rtl');
 });
 
 test('Ceremony', async ({ page }) => {

@@ -98,7 +98,7 @@ describe('Send in order', () => {
     // The first press is synchronous, so the cooldown cannot end before the second.
     fireEvent.press(button);
     expect(button).toBeDisabled();
-    await fireEventAsync.press(button);
+    await act(async () => fireEvent.press(button));
 
     expect(listStatuses(context)).toEqual(expectedStatuses);
   });
