@@ -73,8 +73,10 @@ test('Paywall from loading to success, and Serial format', async ({ page }) => {
     await getButton(page, 'Continue').click();
     await saveScreenshot(page, `paywall-${storeResponse}`);
   }
+  await getButton(page, 'Close').click();
 
   await setSwitches(page, { storeResponse: 'normal' });
+  await pressRow(page, 'Prefix and suffix');
   await getButton(page, 'Continue').click();
   await saveScreenshot(page, 'paywall-success');
   await getButton(page, 'Done').click();
