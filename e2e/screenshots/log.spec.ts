@@ -51,7 +51,6 @@ test('Log with a corrected entry, and its export with Pro', async ({ page }) => 
   await pressButton(page, 'Correct');
   await getInput(page, 'Recipient name').fill('Maria Fernanda de Albuquerque Cavalcanti');
   await pressButton(page, 'Save correction');
-  await pressButton(page, 'I understand');
   await expect(page.getByText('Correction saved')).toBeVisible();
   await pressButton(page, 'Back');
   await saveScreenshotVariants(page, 'log-corrected-entry');
@@ -60,13 +59,14 @@ test('Log with a corrected entry, and its export with Pro', async ({ page }) => 
   await page.getByRole('radio', { name: 'PDF' }).click();
   await saveScreenshot(page, 'log-export-pro');
 
-  // The print request is held, so that the progress sheet stays open.
-  await page.route('**/print', async (route) => {
-    await saveScreenshot(page, 'log-export-progress');
-    await setSwitches(page, { diskFull: true });
-    await route.fallback();
-  });
+  await setSwitches(page, { diskFull: true });
   await pressButton(page, 'Share');
   await expect(page.getByText('out of storage')).toBeVisible();
   await saveScreenshot(page, 'log-export-failed');
+
+  await setSwitches(page, { diskFull: false });
+  // The print request gets no response, so that the progress sheet stays open.
+  await page.route('**/print', () => {});
+  await pressButton(page, 'Share');
+  await saveScreenshot(page, 'log-export-progress');
 });

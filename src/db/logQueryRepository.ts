@@ -8,6 +8,8 @@ export interface LogFilter {
   range: DateRange | null;
   /** Each term lists alternatives in folded text. An entry must contain one alternative of every term. */
   terms: string[][];
+  /** Ids that are known to include every match. They spare a query the scan of `range`. */
+  candidateIds?: string[];
 }
 
 export interface LogCounts {
@@ -17,6 +19,8 @@ export interface LogCounts {
   deliveredCount: number;
 }
 
+type SqlFragment = { sql: string; values: SqlValue[] };
+type SearchRow = Pick<LogEntryRow, 'id' | 'searchText'>;
 type LogCursor = Pick<LogEntry, 'issuedAt' | 'seqNo'>;
 
 export const ALL_LOG_ENTRIES: LogFilter = { range: null, terms: [] };
@@ -24,18 +28,26 @@ export const ALL_LOG_ENTRIES: LogFilter = { range: null, terms: [] };
 const UNBOUNDED_TIMES = { startTime: '0000', endTime: '9999' };
 const NEWEST_FIRST = 'ORDER BY issuedAt DESC, seqNo DESC';
 
-function buildSource({ range, terms }: LogFilter, cursor?: LogCursor): { sql: string; values: SqlValue[] } {
+function buildSource({ range, terms, candidateIds }: LogFilter, cursor?: LogCursor): SqlFragment {
   const { startTime, endTime } = range ? toTimeBounds(range) : UNBOUNDED_TIMES;
-  // With a single lower bound, SQLite seeks to the cursor instead of scanning from `startTime`.
-  const lowerBound = cursor ? [cursor.issuedAt, cursor.seqNo] : [startTime, -1];
-  const conditions = [
-    '(issuedAt, seqNo) > (?, ?) AND issuedAt < ?',
+  const conditions: SqlFragment[] = [
+    // With a single lower bound, SQLite seeks to the cursor instead of scanning from `startTime`.
+    cursor
+      ? { sql: '(issuedAt, seqNo) > (?, ?)', values: [cursor.issuedAt, cursor.seqNo] }
+      : { sql: 'issuedAt >= ?', values: [startTime] },
+    { sql: 'issuedAt < ?', values: [endTime] },
     // Unlike LIKE, `instr` has no wildcards.
-    ...terms.map((alternatives) => `(${alternatives.map(() => 'instr(searchText, ?)').join(' OR ')})`),
+    ...terms.map((values) => ({ sql: `(${values.map(() => 'instr(searchText, ?)').join(' OR ')})`, values })),
   ];
+  if (candidateIds) {
+    conditions.push({
+      sql: 'id IN (SELECT value FROM json_each(?))',
+      values: [JSON.stringify(candidateIds)],
+    });
+  }
   return {
-    sql: `FROM logEntries WHERE ${conditions.join(' AND ')}`,
-    values: [...lowerBound, endTime, ...terms.flat()],
+    sql: `FROM logEntries WHERE ${conditions.map(({ sql }) => sql).join(' AND ')}`,
+    values: conditions.flatMap(({ values }) => values),
   };
 }
 
@@ -62,14 +74,9 @@ export function listNewestLogEntries(database: Database, filter: LogFilter, limi
     .map(toLogEntry);
 }
 
-export function listNewestSearchTexts(database: Database, filter: LogFilter, limit: number): string[] {
+export function listNewestSearchRows(database: Database, filter: LogFilter, limit: number): SearchRow[] {
   const { sql, values } = buildSource(filter);
-  return database
-    .selectRows<{ searchText: string }>(`SELECT searchText ${sql} ${NEWEST_FIRST} LIMIT ?`, [
-      ...values,
-      limit,
-    ])
-    .map((row) => row.searchText);
+  return database.selectRows(`SELECT id, searchText ${sql} ${NEWEST_FIRST} LIMIT ?`, [...values, limit]);
 }
 
 /** Lists oldest first, starting after `cursor` if there is one. */

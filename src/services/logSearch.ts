@@ -1,6 +1,6 @@
 import Fuse from 'fuse.js';
 import type { Database } from '../db/database';
-import { hasLogEntries, listNewestSearchTexts, type LogFilter } from '../db/logQueryRepository';
+import { hasLogEntries, listNewestSearchRows, type LogFilter } from '../db/logQueryRepository';
 import type { DateRange } from '../domain/dateRange';
 import { toSearchText } from '../domain/searchText';
 
@@ -57,14 +57,21 @@ export function resolveLogSearch(
   query: string,
 ): LogSearch | null {
   const words = listDistinctWords(toSearchText(query)).slice(0, MAX_WORD_COUNT);
-  const exactFilter = { range, terms: words.map((word) => [word]) };
-  if (hasLogEntries(database, exactFilter)) return { filter: exactFilter, isApproximate: false };
-  if (!words.some(isCorrectable)) return null;
+  if (words.length === 0) return { filter: { range, terms: [] }, isApproximate: false };
 
-  const candidateFilter = { range, terms: words.map(listFragments) };
-  const candidateTexts = listNewestSearchTexts(database, candidateFilter, MAX_CANDIDATE_ENTRY_COUNT);
-  const vocabulary = listDistinctWords(candidateTexts.join(' '));
+  // Exact matches contain the fragments too, so a scan that ends below its limit has found every possible match.
+  const candidates = listNewestSearchRows(
+    database,
+    { range, terms: words.map(listFragments) },
+    MAX_CANDIDATE_ENTRY_COUNT,
+  );
+  const candidateIds =
+    candidates.length < MAX_CANDIDATE_ENTRY_COUNT ? candidates.map(({ id }) => id) : undefined;
+  const exactFilter = { range, terms: words.map((word) => [word]), candidateIds };
+  if (hasLogEntries(database, exactFilter)) return { filter: exactFilter, isApproximate: false };
+
+  const vocabulary = listDistinctWords(candidates.map(({ searchText }) => searchText).join(' '));
   const terms = words.map((word) => listClosestWords(word, vocabulary));
   if (terms.some((alternatives) => alternatives.length === 0)) return null;
-  return { filter: { range, terms }, isApproximate: true };
+  return { filter: { range, terms, candidateIds }, isApproximate: true };
 }

@@ -15,7 +15,9 @@ export function CompactEntry({ entry }: EntryProps): ReactElement {
   return (
     <View style={styles.entry}>
       <View style={styles.line}>
-        <RecipientName entry={entry} />
+        <View style={styles.name}>
+          <RecipientName entry={entry} />
+        </View>
         <DeliveryBadge entry={entry} />
       </View>
       {titles !== '' && (
@@ -35,6 +37,7 @@ export function CompactEntry({ entry }: EntryProps): ReactElement {
 
 const styles = StyleSheet.create({
   entry: { gap: SPACING.xs / 2, paddingVertical: SPACING.md },
+  name: { flexGrow: 1, flexBasis: '45%' },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

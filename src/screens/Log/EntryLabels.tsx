@@ -11,7 +11,7 @@ export interface EntryProps {
 
 export function RecipientName({ entry }: EntryProps): ReactElement {
   return (
-    <AppText variant="bodyStrong" numberOfLines={2} style={[styles.name, entry.voided && styles.voidedName]}>
+    <AppText variant="bodyStrong" style={entry.voided && styles.voidedName}>
       {entry.recipientName}
     </AppText>
   );
@@ -35,6 +35,5 @@ export function CorrectionBadge({ entry }: EntryProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  name: { flexShrink: 1 },
   voidedName: { textDecorationLine: 'line-through' },
 });

@@ -68,6 +68,12 @@ test('search corrects a name that is older than 1,000 other entries', () => {
   expect(getNames(listEntries(entries, { query: 'margret' }))).toEqual(['Margaret Osei']);
 });
 
+test('search finds an exact match that is older than 600 similar names', () => {
+  const entries = [{ recipientName: 'Noah Becker' }, ...Array(600).fill({ recipientName: 'Noah Bekker' })];
+
+  expect(getNames(listEntries(entries, { query: 'becker' }))).toEqual(['Noah Becker']);
+});
+
 test('search omits similar spellings when a substring matches', () => {
   const entries = [{ recipientName: 'Noah Becker' }, { recipientName: 'Noah Bekker' }];
 
