@@ -1,6 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useTranslation } from '../../hooks/useTranslation';
 import { COMPACT_FONT_SCALE, SIZES, SPACING } from '../../theme';
 import { AppText } from '../AppText';
@@ -12,7 +13,7 @@ export interface TitleBarProps {
   overline?: string;
   /** Icon buttons at the end of the bar. */
   actions?: ReactNode;
-  /** Replaces going back, for a screen with steps. */
+  /** Replaces going back, for a screen with steps. Android's back button calls it too. */
   onBack?: () => void;
 }
 
@@ -26,6 +27,8 @@ export function TitleBar({
 }: TitleBarProps & { isTab: boolean }): ReactElement {
   const navigation = useNavigation();
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  useBackButton(isFocused && onBack !== undefined, onBack);
   return (
     <View style={styles.bar}>
       {!isTab && (

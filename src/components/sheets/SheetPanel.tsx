@@ -1,16 +1,9 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import {
-  Animated,
-  BackHandler,
-  Easing,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Animated, Easing, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useTranslation } from '../../hooks/useTranslation';
 import { COMPACT_FONT_SCALE, createThemedStyles, RADII, SIZES, SPACING } from '../../theme';
 import { AppText } from '../AppText';
@@ -66,14 +59,7 @@ export function SheetPanel({
     return () => animation.stop();
   }, [visibility, isOpen, duration, onExited, id]);
 
-  useEffect(() => {
-    if (!isOpen) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose?.();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isOpen, onClose]);
+  useBackButton(isOpen, onClose);
 
   const translateY = visibility.interpolate({ inputRange: [0, 1], outputRange: [height, 0] });
   return (

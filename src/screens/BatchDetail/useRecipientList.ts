@@ -1,8 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useState } from 'react';
-import { BackHandler } from 'react-native';
 import { listBatchEntryIds } from '../../db/batchEntryRepository';
 import type { BatchEntry, EntryFilter, StatusFilter } from '../../domain/batchEntries';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useBatchEntries } from '../../hooks/useBatchEntries';
 import { useServiceContext } from '../../hooks/useServiceContext';
 
@@ -51,16 +51,8 @@ export function useRecipientList(batchId: string): RecipientList {
     });
   }, []);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (mode === 'overview') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        showOverview();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [mode, showOverview]),
-  );
+  const isFocused = useIsFocused();
+  useBackButton(isFocused && mode !== 'overview', showOverview);
 
   return {
     ...useBatchEntries(batchId, filter),

@@ -1,6 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
-import { BackHandler } from 'react-native';
+import { useState, type ReactElement } from 'react';
 import { BatchSteps } from '../../components/BatchSteps';
 import { Button } from '../../components/Button';
 import { ScrollLayout } from '../../components/layouts/ScrollLayout';
@@ -46,16 +44,6 @@ export function ColumnsStep({
     recipientIndex === undefined
       ? review.dataRows.find(({ rowNumber }) => rowNumber === editedRowNumber)
       : findRecipientRow(review, recipientIndex);
-
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onBack]),
-  );
 
   function closeRow(): void {
     setEditedRowNumber(null);
