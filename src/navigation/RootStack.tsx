@@ -1,4 +1,7 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { MainTabs } from './MainTabs';
@@ -35,6 +38,19 @@ const SCREEN_LOADERS: Record<LazyScreenName, () => ComponentType> = {
   Restore: () => require('../screens/Restore/RestoreScreen').RestoreScreen,
 };
 
+// Since iOS 26 a horizontal drag anywhere on a screen goes back, which competes with the drags of these screens.
+const GESTURE_OPTIONS: Partial<Record<LazyScreenName, NativeStackNavigationOptions>> = {
+  Editor: { fullScreenGestureEnabled: false },
+  ShareTemplate: { fullScreenGestureEnabled: false },
+  BatchProof: { fullScreenGestureEnabled: false },
+  // Here a drag can start at the edge too.
+  AddForm: { gestureEnabled: false },
+  SignaturePad: { gestureEnabled: false },
+  Ceremony: { gestureEnabled: false },
+};
+
+const SCREEN_NAMES = Object.keys(SCREEN_LOADERS) as LazyScreenName[];
+
 const Stack = createNativeStackNavigator<StackParams>();
 
 export function RootStack(): ReactElement {
@@ -42,8 +58,13 @@ export function RootStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, animation }} screenLayout={wrapInErrorBoundary}>
       <Stack.Screen name="Tabs" component={MainTabs} />
-      {Object.entries(SCREEN_LOADERS).map(([name, loadScreen]) => (
-        <Stack.Screen key={name} name={name as LazyScreenName} getComponent={loadScreen} />
+      {SCREEN_NAMES.map((name) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          getComponent={SCREEN_LOADERS[name]}
+          options={GESTURE_OPTIONS[name]}
+        />
       ))}
     </Stack.Navigator>
   );

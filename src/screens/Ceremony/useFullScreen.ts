@@ -10,7 +10,6 @@ export function useFullScreen(): void {
   useFocusEffect(useCallback(() => display.keepScreenAwake(), [display]));
   useFocusEffect(useCallback(() => display.allowLandscape(), [display]));
   useLayoutEffect(() => {
-    // The back gesture of iOS would take the swipe to the previous name.
-    navigation.setOptions({ gestureEnabled: false, autoHideHomeIndicator: true, navigationBarHidden: true });
+    navigation.setOptions({ autoHideHomeIndicator: true, navigationBarHidden: true });
   }, [navigation]);
 }

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { ActionTiles } from '../../components/ActionTiles';
 import { AssetUploadSheet } from '../../components/assets/AssetUploadSheet';
@@ -39,9 +39,6 @@ export function SignaturePadScreen({ route, navigation }: ScreenProps<'Signature
     height: useWindowDimensions().height * MAX_CANVAS_HEIGHT_FRACTION,
   };
   const canvasWidth = containInBox(INK_CANVAS_SIZE, { x: 0, y: 0, ...maxCanvasSize }).width;
-
-  // On iOS, a stroke to the right would start the back gesture.
-  useLayoutEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
 
   function leaveAfterSave(): void {
     haptics.signalSuccess();
