@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -32,6 +32,11 @@ function StartedApp({ context }: { context: ServiceContext }): ReactElement {
   const areFontsLoaded = useCertificateFonts();
   useStartupMaintenance(context, areFontsLoaded);
   useEntitlementRefresh(context, areFontsLoaded);
+  const { display } = context;
+  useEffect(() => display.setAppearance(settings.appearance), [display, settings.appearance]);
+  useEffect(() => {
+    if (areFontsLoaded) display.hideSplashScreen();
+  }, [display, areFontsLoaded]);
   const language = settings.language ?? getDeviceLanguage(context.getLocales());
   return (
     <ServicesContext value={context}>
@@ -55,6 +60,9 @@ function StartedApp({ context }: { context: ServiceContext }): ReactElement {
 
 export function App({ adapters }: { adapters: PlatformAdapters }): ReactElement {
   const [startup, setStartup] = useState(() => startServices(adapters));
+  useEffect(() => {
+    if ('error' in startup) adapters.display.hideSplashScreen();
+  }, [adapters, startup]);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

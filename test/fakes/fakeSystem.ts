@@ -1,5 +1,6 @@
 import { createElement } from 'react';
 import type { MemoryFileStore } from '../../dev/fakes/memoryFileStore';
+import type { Appearance } from '../../src/domain/settings';
 import type { AppLinks } from '../../src/platform/appLinks';
 import type { Clock } from '../../src/platform/clock';
 import type { DatePicker } from '../../src/platform/datePicker';
@@ -20,6 +21,8 @@ export interface FakeAppLinks extends AppLinks {
 export interface FakeDisplay extends Display {
   isKeptAwake: boolean;
   isLandscapeAllowed: boolean;
+  isSplashScreenVisible: boolean;
+  appearance: Appearance;
 }
 
 export interface FakeHaptics extends Haptics {
@@ -66,8 +69,16 @@ export function createFakeDisplay(): FakeDisplay {
   const display: FakeDisplay = {
     isKeptAwake: false,
     isLandscapeAllowed: false,
+    isSplashScreenVisible: true,
+    appearance: 'system',
     keepScreenAwake: () => enableState('isKeptAwake'),
     allowLandscape: () => enableState('isLandscapeAllowed'),
+    hideSplashScreen() {
+      display.isSplashScreenVisible = false;
+    },
+    setAppearance(appearance) {
+      display.appearance = appearance;
+    },
   };
 
   function enableState(name: 'isKeptAwake' | 'isLandscapeAllowed'): () => void {

@@ -3,7 +3,8 @@ import { render, screen } from '@testing-library/react-native';
 import * as KeepAwake from 'expo-keep-awake';
 import * as Linking from 'expo-linking';
 import * as ScreenOrientation from 'expo-screen-orientation';
-import { Dimensions, Platform } from 'react-native';
+import * as SplashScreen from 'expo-splash-screen';
+import { Appearance, Dimensions, Platform } from 'react-native';
 import { deviceAppLinks } from '../../src/platform/appLinks';
 import { deviceCipher } from '../../src/platform/cipher';
 import { deviceDatePicker } from '../../src/platform/datePicker';
@@ -39,6 +40,7 @@ jest.mock('expo-screen-orientation', () => ({
   unlockAsync: jest.fn(async () => {}),
   OrientationLock: { PORTRAIT_UP: 'portraitUp' },
 }));
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(async () => true) }));
 jest.mock('expo-sqlite', () => ({ openDatabaseSync: jest.fn() }));
 
 beforeEach(() => jest.clearAllMocks());
@@ -146,6 +148,23 @@ describe('the device display', () => {
 
     expect(ScreenOrientation.unlockAsync).toHaveBeenCalledTimes(1);
     expect(ScreenOrientation.lockAsync).toHaveBeenCalledWith('portraitUp');
+  });
+
+  test('keeps the splash screen from hiding at the first render', () => {
+    createDisplay(390, 844);
+
+    expect(SplashScreen.preventAutoHideAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test.each([
+    ['dark', 'dark'],
+    ['system', 'unspecified'],
+  ] as const)('applies the appearance %s as the colour scheme %s', (appearance, expectedScheme) => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+    createDisplay(390, 844).setAppearance(appearance);
+
+    expect(setColorScheme).toHaveBeenCalledWith(expectedScheme);
   });
 
   test('never locks a tablet', () => {
