@@ -1,4 +1,5 @@
 import { Directory, File, FileMode } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { BYTES_PER_MEGABYTE } from '../domain/limits';
 import { yieldToEventLoop } from '../domain/progress';
 import { findFreeFileName, getFileName } from './fileUris';
@@ -17,28 +18,33 @@ export interface DirectoryPicker {
   pickDirectory(): Promise<OutputDirectory | null>;
 }
 
-const CHUNK_LENGTH = 2 * BYTES_PER_MEGABYTE;
+/** Most files fit in one chunk, and so need no appending, which a cloud provider may not support. */
+const CHUNK_LENGTH = 16 * BYTES_PER_MEGABYTE;
 
-// On Android, `File.copy` into a picked directory can neither rename the copy nor return its URI.
-async function copyContent(source: File, target: File): Promise<void> {
+/**
+ * On Android, `File.copy` deletes an existing document instead of writing to it, and a `FileHandle` of a document
+ * loses its file descriptor to the garbage collector. `File.write` opens and closes its own stream.
+ */
+async function writeDocument(source: File, target: File): Promise<void> {
+  const { size } = source;
   const reader = source.open(FileMode.ReadOnly);
   try {
-    const writer = target.open(FileMode.WriteOnly);
-    try {
-      for (
-        let chunk = reader.readBytes(CHUNK_LENGTH);
-        chunk.length > 0;
-        chunk = reader.readBytes(CHUNK_LENGTH)
-      ) {
-        writer.writeBytes(chunk);
-        await yieldToEventLoop();
-      }
-    } finally {
-      writer.close();
+    for (let offset = 0; offset < size; offset += CHUNK_LENGTH) {
+      target.write(reader.readBytes(CHUNK_LENGTH), { append: offset > 0 });
+      await yieldToEventLoop();
     }
   } finally {
     reader.close();
   }
+  if (size > CHUNK_LENGTH && target.size !== size) {
+    throw new Error(
+      `The document ${target.uri} must have ${size} bytes after appending, received ${target.size}`,
+    );
+  }
+}
+
+function copyContent(source: File, target: File): Promise<void> {
+  return Platform.OS === 'android' ? writeDocument(source, target) : source.copy(target, { overwrite: true });
 }
 
 function createOutputDirectory(directory: Directory): OutputDirectory {

@@ -74,6 +74,14 @@ function createEmptyFile(uri: string): File {
   return file;
 }
 
+async function copyFile(sourceUri: string, targetUri: string): Promise<void> {
+  const source = new File(sourceUri);
+  const target = prepareTargetFile(targetUri);
+  await source.copy(target);
+  // Android copies as many bytes as the file descriptor reports, which is 0 if a provider streams through a pipe.
+  if (target.size === 0 && sourceUri.startsWith('content://')) target.write(await source.bytes());
+}
+
 export const deviceFileStore: FileStore = {
   getDocumentUri: (relativePath) => joinUri(Paths.document.uri, relativePath),
   getCacheUri: (relativePath) => joinUri(Paths.cache.uri, relativePath),
@@ -97,8 +105,7 @@ export const deviceFileStore: FileStore = {
       close: () => runWrite(() => handle.close()),
     };
   },
-  copyFile: async (sourceUri, targetUri) =>
-    new File(sourceUri).copy(prepareTargetFile(targetUri)).catch(throwWriteError),
+  copyFile: (sourceUri, targetUri) => copyFile(sourceUri, targetUri).catch(throwWriteError),
   moveFile: async (sourceUri, targetUri) =>
     new File(sourceUri).move(prepareTargetFile(targetUri)).catch(throwWriteError),
   deleteFile: (uri) => deleteIfPresent(new File(uri)),

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import * as Archive from 'react-native-zip-archive';
 import { createDeviceAssetReader } from '../../src/platform/assetReader';
 import { deviceDirectoryPicker } from '../../src/platform/directoryPicker';
@@ -58,6 +59,15 @@ describe('deviceFileStore', () => {
     expect(readText(TARGET_URI)).toBe('source');
   });
 
+  test('copyFile copies a document that its provider streams through a pipe', async () => {
+    disk.files.set('content://mail/1', Buffer.from('attachment'));
+    disk.pipeUris.add('content://mail/1');
+
+    await fileStore.copyFile('content://mail/1', TARGET_URI);
+
+    expect(readText(TARGET_URI)).toBe('attachment');
+  });
+
   test('openWriter replaces the content with its chunks', () => {
     const writer = fileStore.openWriter(SOURCE_URI);
     writer.writeBytes(Buffer.from('a'));
@@ -116,12 +126,21 @@ describe('deviceDirectoryPicker', () => {
   );
 
   test('copies every chunk of a large file', async () => {
-    disk.files.set(SOURCE_URI, Buffer.alloc(5_000_000));
+    disk.files.set(SOURCE_URI, Buffer.alloc(20_000_000));
 
     await addSourceFile();
 
-    expect(disk.files.get('content://tree/source.pdf')?.length).toBe(5_000_000);
+    expect(disk.files.get('content://tree/source.pdf')?.length).toBe(20_000_000);
   });
+
+  if (Platform.OS === 'android') {
+    test('rejects a large file if the provider does not append', async () => {
+      disk.files.set(SOURCE_URI, Buffer.alloc(20_000_000));
+      disk.isAppendIgnored = true;
+
+      await expect(addSourceFile()).rejects.toThrow('must have 20000000 bytes');
+    });
+  }
 
   test('numbers a copy whose name is taken', async () => {
     await addSourceFile();

@@ -10,6 +10,10 @@ export const disk = {
   directories: new Set<string>(),
   /** Every write of content throws it. */
   writeError: null as Error | null,
+  /** A provider streams these files, so `copy` finds no content in them. */
+  pipeUris: new Set<string>(),
+  /** Imitates a provider that truncates a file in append mode. */
+  isAppendIgnored: false,
 };
 
 export const Paths = {
@@ -22,6 +26,8 @@ export function resetDisk(): void {
   disk.files.clear();
   disk.directories = new Set(Object.values(ROOT_URIS));
   disk.writeError = null;
+  disk.pipeUris.clear();
+  disk.isAppendIgnored = false;
   Paths.availableDiskSpace = 1024 ** 3;
 }
 
@@ -88,6 +94,10 @@ export class File extends Entry {
     return disk.files.has(this.uri);
   }
 
+  get size(): number {
+    return this.content.length;
+  }
+
   get contentUri(): string | undefined {
     return Platform.OS === 'android' ? this.uri.replace('file:///data', 'content://provider') : undefined;
   }
@@ -102,20 +112,26 @@ export class File extends Entry {
     if (!disk.files.delete(this.uri)) throw new Error(`File does not exist: ${this.uri}`);
   }
 
-  write(content: string | Uint8Array, { encoding }: { encoding?: 'base64' } = {}): void {
+  write(
+    content: string | Uint8Array,
+    { encoding, append }: { encoding?: 'base64'; append?: boolean } = {},
+  ): void {
     if (disk.writeError) throw disk.writeError;
-    disk.files.set(
-      this.uri,
-      typeof content === 'string' ? Buffer.from(content, encoding) : Buffer.from(content),
-    );
+    const bytes = typeof content === 'string' ? Buffer.from(content, encoding) : Buffer.from(content);
+    disk.files.set(this.uri, append && !disk.isAppendIgnored ? Buffer.concat([this.content, bytes]) : bytes);
+  }
+
+  async bytes(): Promise<Uint8Array> {
+    return this.content;
   }
 
   async base64(): Promise<string> {
     return this.content.toString('base64');
   }
 
-  async copy(target: File): Promise<void> {
-    const { content } = this;
+  async copy(target: File, { overwrite = false } = {}): Promise<void> {
+    const content = disk.pipeUris.has(this.uri) ? Buffer.alloc(0) : this.content;
+    if (overwrite && target.exists) target.delete();
     target.create();
     target.write(content);
   }
@@ -127,6 +143,7 @@ export class File extends Entry {
   }
 
   open() {
+    if (this.uri.startsWith('content://')) throw new Error('Bad file descriptor');
     let unreadBytes = this.content;
     return {
       readBytes(length: number): Uint8Array {
