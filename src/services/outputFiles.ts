@@ -11,8 +11,8 @@ type OutputContext = Pick<ServiceContext, 'fileStore' | 'clock'>;
 
 const SCRATCH_PATH = 'scratch';
 const EXPORTS_PATH = 'exports';
-/** Where native modules leave their results if the app is killed before it moves them. */
-const NATIVE_MODULE_PATHS = ['Print', 'ImageManipulator', 'ImagePicker', 'DocumentPicker'];
+/** Where the pickers, the scanner and other native modules leave results that the app has not moved. */
+const NATIVE_MODULE_PATHS = ['Print', 'ImageManipulator', 'ImagePicker', 'DocumentPicker', 'scans'];
 
 const MINUTE_MS = 60_000;
 /** The receiving app may still read a file after the share sheet has returned. */

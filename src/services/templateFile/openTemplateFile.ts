@@ -69,12 +69,17 @@ export async function openTemplateText(context: ServiceContext, text: string): P
   };
 }
 
+/** iOS does not let an app delete the inbox directory itself. */
+function deleteInboxFiles({ fileStore }: ServiceContext): void {
+  const inboxUri = fileStore.getDocumentUri(IOS_INBOX_PATH);
+  fileStore.listNames(inboxUri).forEach((name) => fileStore.deleteFile(joinUri(inboxUri, name)));
+}
+
 export async function openTemplateFile(context: ServiceContext, file: ExternalFile): Promise<OpenedTemplate> {
-  const { fileStore } = context;
   try {
-    const bytes = await readExternalFile(fileStore, file, assertTemplateFileSize);
+    const bytes = await readExternalFile(context.fileStore, file, assertTemplateFileSize);
     return await openTemplateText(context, legacyHookDecode(bytes, 'utf-8'));
   } finally {
-    fileStore.deleteDirectory(fileStore.getDocumentUri(IOS_INBOX_PATH));
+    deleteInboxFiles(context);
   }
 }
