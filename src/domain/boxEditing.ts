@@ -1,5 +1,6 @@
 // Every length here is a fraction of the container. The functions are worklets, because gestures call them
 // on the UI thread, and a worklet must be declared before the worklets that call it.
+import { clamp } from './clamp';
 import type { RelativeBox, Size } from './geometry';
 
 export interface Offset {
@@ -20,17 +21,12 @@ export interface ResizeLimits {
 
 export const DEFAULT_MIN_BOX_SIZE: Size = { width: 0.04, height: 0.015 };
 
-function clampNumber(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
-
 /** Moves `box` without letting it leave the container. */
 export function moveBox(box: RelativeBox, offset: Offset): RelativeBox {
   'worklet';
   return {
-    x: clampNumber(box.x + offset.x, 0, 1 - box.width),
-    y: clampNumber(box.y + offset.y, 0, 1 - box.height),
+    x: clamp(box.x + offset.x, 0, 1 - box.width),
+    y: clamp(box.y + offset.y, 0, 1 - box.height),
     width: box.width,
     height: box.height,
   };
@@ -55,11 +51,11 @@ function growSize(
   'worklet';
   if (!isAspectLocked) {
     return {
-      width: clampNumber(size.width + growth.x, minSize.width, maxSize.width),
-      height: clampNumber(size.height + growth.y, minSize.height, maxSize.height),
+      width: clamp(size.width + growth.x, minSize.width, maxSize.width),
+      height: clamp(size.height + growth.y, minSize.height, maxSize.height),
     };
   }
-  const scale = clampNumber(
+  const scale = clamp(
     1 + (growth.x + growth.y) / (size.width + size.height),
     Math.max(minSize.width / size.width, minSize.height / size.height),
     Math.min(maxSize.width / size.width, maxSize.height / size.height),

@@ -1,3 +1,4 @@
+import { clamp } from './clamp';
 import { formatColor } from './formatColor';
 import { toAbsoluteBox, type RelativeBox, type Size } from './geometry';
 
@@ -32,8 +33,7 @@ function getPixelOverWhite({ channels, width }: PixelGrid, x: number, y: number)
 /** Returns the pixels on a rectangle just outside `box`, or on the edge of the grid where `box` reaches it. */
 function listSurroundingPixels(grid: PixelGrid, box: RelativeBox): number[][] {
   const { x, y, width, height } = toAbsoluteBox(box, grid);
-  const toIndex = (position: number, length: number): number =>
-    Math.min(Math.max(Math.floor(position), 0), length - 1);
+  const toIndex = (position: number, length: number): number => clamp(Math.floor(position), 0, length - 1);
   const [left, right] = [x - SAMPLE_MARGIN, x + width + SAMPLE_MARGIN].map((value) =>
     toIndex(value, grid.width),
   );

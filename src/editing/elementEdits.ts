@@ -1,4 +1,5 @@
 import type { AssetKind } from '../domain/assets';
+import { clamp } from '../domain/clamp';
 import type { CertificateDesign, FieldOverride, Slot } from '../domain/design';
 import type { FieldId } from '../domain/designOptions';
 import type { EditorContent } from '../domain/editorDraft';
@@ -93,5 +94,5 @@ export function resetElement(design: CertificateDesign, elementId: ElementId): C
 export function stepFontSize(fontSize: number, direction: -1 | 1): number {
   const roundedSize = Math.round(fontSize);
   const step = roundedSize + direction > COARSE_STEP_FONT_SIZE ? 2 : 1;
-  return Math.min(Math.max(roundedSize + direction * step, MIN_FONT_SIZE), MAX_FONT_SIZE);
+  return clamp(roundedSize + direction * step, MIN_FONT_SIZE, MAX_FONT_SIZE);
 }

@@ -1,3 +1,4 @@
+import { clamp } from '../domain/clamp';
 import type { CertificateDesign } from '../domain/design';
 import { containInBox, getPageSize, toAbsoluteBox, toRelativeBox, type Box } from '../domain/geometry';
 import { getBoxCenter, insetPage } from '../rendering/geometry';
@@ -13,8 +14,8 @@ function fitBoxIntoArea(box: Box, oldArea: Box, newArea: Box): Box {
   const left = ((center.x - oldArea.x) / oldArea.width) * newArea.width - width / 2;
   const top = ((center.y - oldArea.y) / oldArea.height) * newArea.height - height / 2;
   return {
-    x: newArea.x + Math.min(Math.max(left, 0), newArea.width - width),
-    y: newArea.y + Math.min(Math.max(top, 0), newArea.height - height),
+    x: newArea.x + clamp(left, 0, newArea.width - width),
+    y: newArea.y + clamp(top, 0, newArea.height - height),
     width,
     height,
   };

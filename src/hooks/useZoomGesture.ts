@@ -1,15 +1,10 @@
 import { useState } from 'react';
 import { PixelRatio, type ViewStyle } from 'react-native';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
-import {
-  clamp,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-  type AnimatedStyle,
-} from 'react-native-reanimated';
+import { useAnimatedStyle, useSharedValue, withTiming, type AnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Offset } from '../domain/boxEditing';
+import { clamp } from '../domain/clamp';
 import type { Size } from '../domain/geometry';
 
 export const MIN_ZOOM = 1;

@@ -1,7 +1,8 @@
+import { clamp } from '../domain/clamp';
 import { toAbsoluteBox, type Box, type RelativeBox, type Size } from '../domain/geometry';
 
-function roundWithin(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(Math.round(value), minimum), maximum);
+function roundWithin(value: number, min: number, max: number): number {
+  return clamp(Math.round(value), min, max);
 }
 
 /** Returns `crop` in whole pixels inside `image`. The native modules throw on a crop that is out of bounds. */

@@ -1,3 +1,4 @@
+import { clamp } from '../../domain/clamp';
 import type { FieldOverride } from '../../domain/design';
 import { toAbsoluteBox, type Size } from '../../domain/geometry';
 import { fitText } from '../text/fitText';
@@ -29,7 +30,7 @@ export function moveField(
   // The box grows around its centre when the user's font size needs more height than it has.
   const maxHeight = override.fontSize === undefined ? box.height : Math.max(box.height, field.box.height);
   const fitted = fitText(field.text, field.style, { width: box.width, height: maxHeight + SIZE_TOLERANCE });
-  const height = Math.min(maxHeight, Math.max(box.height, fitted.height));
+  const height = clamp(fitted.height, box.height, maxHeight);
   const y = Math.max(0, Math.min(box.y - (height - box.height) / 2, page.height - height));
   return { ...field, fitted, box: { ...box, y, height } };
 }

@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { CertificatePreview } from '../../components/ScenePreview';
+import { clamp } from '../../domain/clamp';
 import type { CertificateDesign, FieldValues } from '../../domain/design';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -30,8 +31,7 @@ export function ProofPager({
   const { t, direction } = useTranslation();
   const maxWidth = useContentWidth();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_SHARE;
-  const movePage = (offset: number): void =>
-    onChangeIndex(Math.min(Math.max(index + offset, 0), totalCount - 1));
+  const movePage = (offset: number): void => onChangeIndex(clamp(index + offset, 0, totalCount - 1));
 
   const swipe = Gesture.Pan()
     .runOnJS(true)

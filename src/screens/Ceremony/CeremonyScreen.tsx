@@ -7,6 +7,7 @@ import { listBatchEntries } from '../../db/batchEntryRepository';
 import type { Database } from '../../db/database';
 import { ALL_ENTRIES } from '../../domain/batchEntries';
 import { CEREMONY_ORDERS, orderEntries, type CeremonyOrder } from '../../domain/ceremonyOrder';
+import { clamp } from '../../domain/clamp';
 import { useBatchDesign } from '../../hooks/useBatchDesign';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -40,7 +41,7 @@ export function CeremonyScreen({ route, navigation }: ScreenProps<'Ceremony'>): 
   }, [entry]);
 
   function moveIndex(step: number): void {
-    setIndex((current) => Math.min(Math.max(current + step, 0), entries.length - 1));
+    setIndex((current) => clamp(current + step, 0, entries.length - 1));
   }
 
   function closeSheet(): void {

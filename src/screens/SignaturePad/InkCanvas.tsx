@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { clamp } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { PaperCard } from '../../components/assets/PaperCard';
+import { clamp } from '../../domain/clamp';
 import { useTranslation } from '../../hooks/useTranslation';
 import { buildStrokePath, INK_CANVAS_SIZE, type Stroke } from '../../rendering/artwork/ink';
 import type { Point } from '../../rendering/geometry';
