@@ -4,6 +4,9 @@ import type { Size } from './geometry';
 export const ASSET_KINDS = ['seal', 'logo', 'signature'] as const;
 export type AssetKind = (typeof ASSET_KINDS)[number];
 
+/** The order in which screens list the kinds. */
+export const ASSET_DISPLAY_ORDER: AssetKind[] = ['seal', 'signature', 'logo'];
+
 export const SEAL_SHAPES = ['round', 'square'] as const;
 export type SealShape = (typeof SEAL_SHAPES)[number];
 

@@ -3,7 +3,7 @@ import { AppText } from '../../components/AppText';
 import { AssetUploadSheet } from '../../components/assets/AssetUploadSheet';
 import { ScrollLayout } from '../../components/layouts/ScrollLayout';
 import { useConfirmation } from '../../components/sheets/useConfirmation';
-import type { Asset, AssetKind } from '../../domain/assets';
+import { ASSET_DISPLAY_ORDER, type Asset } from '../../domain/assets';
 import { useAction } from '../../hooks/useAction';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useServiceContext } from '../../hooks/useServiceContext';
@@ -12,8 +12,6 @@ import type { ScreenProps } from '../../navigation/routes';
 import { deleteAsset, listAssets } from '../../services/assetLibrary';
 import { AssetSection } from './AssetSection';
 import { AssetSheet } from './AssetSheet';
-
-const SECTION_ORDER: AssetKind[] = ['seal', 'signature', 'logo'];
 
 export function AssetLibraryScreen({ navigation }: ScreenProps<'AssetLibrary'>): ReactElement {
   const { t } = useTranslation();
@@ -40,7 +38,7 @@ export function AssetLibraryScreen({ navigation }: ScreenProps<'AssetLibrary'>):
 
   return (
     <ScrollLayout title={t('assets.title')}>
-      {SECTION_ORDER.map((kind) => (
+      {ASSET_DISPLAY_ORDER.map((kind) => (
         <AssetSection
           key={kind}
           kind={kind}

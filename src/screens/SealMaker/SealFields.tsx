@@ -1,16 +1,17 @@
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import { InkSwatches } from '../../components/assets/InkSwatches';
 import { Card } from '../../components/Card';
 import { Chip, ChipGroup } from '../../components/Chip';
-import { ColorSwatches } from '../../components/ColorSwatches';
 import { LabeledControl } from '../../components/LabeledControl';
 import { TextField, type TextFieldProps } from '../../components/TextField';
 import { SEAL_BORDERS } from '../../domain/assets';
+import { SEAL_INK_NAMES } from '../../domain/inkColors';
 import { MAX_LINE_LENGTH } from '../../domain/limits';
 import { useTranslation } from '../../hooks/useTranslation';
 import { findSealLineError } from '../../services/assetLibrary';
 import { SPACING } from '../../theme';
-import { SEAL_COLORS, type SealDraft } from './sealDraft';
+import type { SealDraft } from './sealDraft';
 
 interface SealFieldsProps {
   draft: SealDraft;
@@ -64,8 +65,8 @@ export function SealFields({ draft, onChange }: SealFieldsProps): ReactElement {
       />
       <View>
         <LabeledControl label={t('common.colour')}>
-          <ColorSwatches
-            options={SEAL_COLORS.map(({ name, color }) => ({ color, label: t(`inkColours.${name}`) }))}
+          <InkSwatches
+            inkNames={SEAL_INK_NAMES}
             value={draft.color}
             onChange={(color) => onChange({ color })}
           />

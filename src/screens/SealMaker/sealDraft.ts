@@ -1,12 +1,5 @@
 import type { AssetArtwork, SealArtwork, SealShape, StoredImage } from '../../domain/assets';
-
-export const SEAL_COLORS = [
-  { name: 'red', color: '#C1272D' },
-  { name: 'navy', color: '#1B2A56' },
-  { name: 'green', color: '#14594A' },
-  { name: 'gold', color: '#A67C2B' },
-  { name: 'black', color: '#1A1A1A' },
-] as const;
+import { INK_COLORS } from '../../domain/inkColors';
 
 /** Holds the input of every tab, so that switching tabs loses none. */
 export interface SealDraft extends Pick<SealArtwork, 'lines' | 'color' | 'border'> {
@@ -17,7 +10,7 @@ export interface SealDraft extends Pick<SealArtwork, 'lines' | 'color' | 'border
 const EMPTY_DRAFT: SealDraft = {
   tab: 'round',
   lines: ['', '', ''],
-  color: SEAL_COLORS[0].color,
+  color: INK_COLORS.red,
   border: 'double',
   image: null,
 };

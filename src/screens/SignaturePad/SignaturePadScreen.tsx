@@ -2,12 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { ActionTiles } from '../../components/ActionTiles';
 import { AssetUploadSheet } from '../../components/assets/AssetUploadSheet';
+import { InkSwatches } from '../../components/assets/InkSwatches';
 import { Button } from '../../components/Button';
-import { ColorSwatches } from '../../components/ColorSwatches';
 import { ScrollLayout } from '../../components/layouts/ScrollLayout';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { containInBox } from '../../domain/geometry';
+import { INK_COLORS, SIGNATURE_INK_NAMES } from '../../domain/inkColors';
 import { useAction } from '../../hooks/useAction';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -18,11 +19,6 @@ import { createInkArtwork, INK_CANVAS_SIZE, type Stroke } from '../../rendering/
 import { saveAsset } from '../../services/assetLibrary';
 import { InkCanvas } from './InkCanvas';
 
-const INK_COLORS = [
-  { name: 'navy', color: '#1B2A56' },
-  { name: 'blue', color: '#1D4ED8' },
-  { name: 'black', color: '#1A1A1A' },
-] as const;
 const MAX_CANVAS_HEIGHT_FRACTION = 0.5;
 
 export function SignaturePadScreen({ route, navigation }: ScreenProps<'SignaturePad'>): ReactElement {
@@ -30,7 +26,7 @@ export function SignaturePadScreen({ route, navigation }: ScreenProps<'Signature
   const { t } = useTranslation();
   const { database, clock, haptics } = useServiceContext();
   const [strokes, setStrokes] = useState<Stroke[]>([]);
-  const [color, setColor] = useState<string>(INK_COLORS[0].color);
+  const [color, setColor] = useState(INK_COLORS.navy);
   const [isUploadOpen, setIsUploadOpen] = useState(false);
   const isEmpty = strokes.length === 0;
   const allowLeaving = useLeaveGuard(!isEmpty, t('signaturePad.discardMessage'));
@@ -58,7 +54,6 @@ export function SignaturePadScreen({ route, navigation }: ScreenProps<'Signature
     leaveAfterSave();
   });
 
-  const colorOptions = INK_COLORS.map((ink) => ({ color: ink.color, label: t(`inkColours.${ink.name}`) }));
   return (
     <ScrollLayout
       title={t(replacedAssetId ? 'signaturePad.replaceTitle' : 'signaturePad.title')}
@@ -85,7 +80,7 @@ export function SignaturePadScreen({ route, navigation }: ScreenProps<'Signature
         <ListRow
           icon="color-palette-outline"
           title={t('common.colour')}
-          trailing={<ColorSwatches options={colorOptions} value={color} onChange={setColor} />}
+          trailing={<InkSwatches inkNames={SIGNATURE_INK_NAMES} value={color} onChange={setColor} />}
         />
         <ListRow
           icon="image-outline"

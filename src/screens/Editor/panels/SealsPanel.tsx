@@ -5,15 +5,13 @@ import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { TextButton } from '../../../components/TextButton';
-import type { AssetKind } from '../../../domain/assets';
+import { ASSET_DISPLAY_ORDER, type AssetKind } from '../../../domain/assets';
 import type { Slot } from '../../../domain/design';
 import { setSlotAsset } from '../../../editing/elementEdits';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { useStackNavigation } from '../../../navigation/routes';
 import { useDesign, useEditorActions } from '../editorContext';
 import { getElementLabel } from '../labels';
-
-const SLOT_ORDER: AssetKind[] = ['seal', 'signature', 'logo'];
 
 export function SealsPanel(): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +26,7 @@ export function SealsPanel(): ReactElement {
 
   return (
     <>
-      {SLOT_ORDER.map((assetKind) => (
+      {ASSET_DISPLAY_ORDER.map((assetKind) => (
         <Card key={assetKind}>
           <SectionTitle
             title={getElementLabel(t, assetKind)}
