@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import type { StoredImage } from '../domain/assets';
-import { AppError } from '../domain/errors';
+import { hasErrorCode } from '../domain/errors';
 import { useAction } from '../hooks/useAction';
 import { useServiceContext } from '../hooks/useServiceContext';
 import { useTranslation } from '../hooks/useTranslation';
@@ -29,13 +29,12 @@ const ORIGIN_ICONS: Record<ImageOrigin, IconName> = {
   photos: 'images-outline',
   files: 'folder-open-outline',
 };
-const PERMISSION_ERROR_CODES = ['photoAccessDenied', 'cameraAccessDenied'];
 
 function FailureNotice({ error }: { error: unknown }): ReactElement {
   const { t, describeError } = useTranslation();
   const { appLinks } = useServiceContext();
   const openSettings = useAction(() => appLinks.openAppSettings());
-  const isPermissionError = error instanceof AppError && PERMISSION_ERROR_CODES.includes(error.code);
+  const isPermissionError = hasErrorCode(error, 'photoAccessDenied', 'cameraAccessDenied');
   const action = isPermissionError
     ? { label: t('common.openSettings'), onPress: openSettings.run }
     : undefined;

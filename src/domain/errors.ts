@@ -15,3 +15,7 @@ export class AppError<Code extends string = string> extends Error {
     this.values = options.values ?? {};
   }
 }
+
+export function hasErrorCode(error: unknown, ...codes: string[]): boolean {
+  return error instanceof AppError && codes.includes(error.code);
+}

@@ -1,4 +1,4 @@
-import { AppError } from './errors';
+import { AppError, hasErrorCode } from './errors';
 
 export interface Progress {
   completedCount: number;
@@ -16,7 +16,7 @@ export function throwIfCancelled({ signal }: TaskControl): void {
 }
 
 export function isCancellation(error: unknown): boolean {
-  return error instanceof AppError && error.code === 'cancelled';
+  return hasErrorCode(error, 'cancelled');
 }
 
 /** Lets input and rendering run between the chunks of a long task. */

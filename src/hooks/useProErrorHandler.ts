@@ -1,5 +1,5 @@
 import { showToast } from '../components/ToastHost';
-import { AppError } from '../domain/errors';
+import { hasErrorCode } from '../domain/errors';
 import type { ProFeature } from '../domain/pro';
 import { useStackNavigation } from '../navigation/routes';
 import { useTranslation } from './useTranslation';
@@ -9,7 +9,7 @@ export function useProErrorHandler(feature: ProFeature, onPaywall?: () => void):
   const navigation = useStackNavigation();
   const { describeError } = useTranslation();
   return (error) => {
-    if (error instanceof AppError && error.code === 'proRequired') {
+    if (hasErrorCode(error, 'proRequired')) {
       onPaywall?.();
       navigation.navigate('Paywall', { feature });
     } else {

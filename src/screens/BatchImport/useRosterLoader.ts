@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { AppError } from '../../domain/errors';
+import { hasErrorCode } from '../../domain/errors';
 import { yieldToEventLoop } from '../../domain/progress';
 import { useAction } from '../../hooks/useAction';
 import { useServiceContext } from '../../hooks/useServiceContext';
@@ -32,8 +32,7 @@ export function useRosterLoader(onLoad: (loaded: LoadedRoster) => Promise<void>)
       const sourceName = source.kind === 'file' ? source.fileName : '';
       await onLoad({ origin: source.kind, sourceName, content: readRosterContent(source, encoding) });
     } catch (error) {
-      const needsEncoding =
-        source.kind === 'file' && error instanceof AppError && error.code === 'encodingRequired';
+      const needsEncoding = source.kind === 'file' && hasErrorCode(error, 'encodingRequired');
       setFailure({ error, undecodedFile: needsEncoding ? source : null });
     }
   }

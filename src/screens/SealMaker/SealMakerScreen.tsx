@@ -7,7 +7,7 @@ import { ImageOriginRows } from '../../components/ImageOriginRows';
 import { ScrollLayout } from '../../components/layouts/ScrollLayout';
 import { RowGroup } from '../../components/RowGroup';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { AppError } from '../../domain/errors';
+import { hasErrorCode } from '../../domain/errors';
 import { MAX_ASSET_EDGE_LENGTH } from '../../domain/limits';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -58,7 +58,7 @@ export function SealMakerScreen({ route, navigation }: ScreenProps<'SealMaker'>)
     },
     (error) => {
       setErrorMessage(describeError(error));
-      setIsAuthorizationPinned(error instanceof AppError && error.code === 'sealNotAuthorized');
+      setIsAuthorizationPinned(hasErrorCode(error, 'sealNotAuthorized'));
     },
   );
 

@@ -2,7 +2,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import type { CertificateDesign } from '../../domain/design';
-import { AppError } from '../../domain/errors';
+import { AppError, hasErrorCode } from '../../domain/errors';
 import { MAX_FORM_EDGE_LENGTH } from '../../domain/limits';
 import {
   assertTemplateFileSize,
@@ -49,7 +49,7 @@ async function storeBackground(
     });
     return { kind: 'image', image, masks: [] };
   } catch (cause) {
-    if (cause instanceof AppError && cause.code === 'diskFull') throw cause;
+    if (hasErrorCode(cause, 'diskFull')) throw cause;
     throw new AppError('templateDamaged', 'jpegBase64 must be a decodable image within the size limit', {
       cause,
     });
