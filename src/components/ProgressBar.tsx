@@ -1,15 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Progress } from '../domain/progress';
+import { getPercent, type Progress } from '../domain/progress';
 import { createThemedStyles, RADII } from '../theme';
 
-export function ProgressBar({
-  completedCount,
-  totalCount,
-  label,
-}: Progress & { label: string }): ReactElement {
+export function ProgressBar({ label, ...progress }: Progress & { label: string }): ReactElement {
   const styles = useStyles();
-  const percent = totalCount > 0 ? Math.floor((100 * completedCount) / totalCount) : 0;
+  const percent = getPercent(progress);
   return (
     <View
       accessible

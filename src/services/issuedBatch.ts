@@ -10,7 +10,7 @@ import { deleteUnreferencedDesigns, getDesign } from '../db/designRepository';
 import { getNextRowIndex, insertRecipient } from '../db/recipientRepository';
 import { mergeRecipientValues } from '../domain/draftValues';
 import { generateId } from '../domain/ids';
-import { throwIfCancelled, yieldToEventLoop, type TaskControl } from '../domain/progress';
+import { completeStep, type TaskControl } from '../domain/progress';
 import type { Certificate, RecipientFields } from '../domain/records';
 import { issueCertificates } from './issueCertificate';
 
@@ -24,11 +24,7 @@ async function writeInChunks(
   control: TaskControl = {},
 ): Promise<void> {
   for (let start = 0; start < totalCount; start += CHUNK_SIZE) {
-    if (start > 0) {
-      control.onProgress?.({ completedCount: start, totalCount });
-      await yieldToEventLoop();
-      throwIfCancelled(control);
-    }
+    if (start > 0) await completeStep(control, start, totalCount);
     database.runTransaction(() => writeChunk({ start, end: start + CHUNK_SIZE }));
   }
 }

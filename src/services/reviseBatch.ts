@@ -9,7 +9,7 @@ import type { Database } from '../db/database';
 import { deleteUnreferencedDesigns, insertDesign } from '../db/designRepository';
 import { getLogSearchText } from '../db/logEntryRepository';
 import type { CertificateDesign } from '../domain/design';
-import { throwIfCancelled, yieldToEventLoop, type TaskControl } from '../domain/progress';
+import { completeStep, type TaskControl } from '../domain/progress';
 import { normalizeLine } from '../domain/recipientName';
 import type { Batch, BatchValues } from '../domain/records';
 import { getDocTitle } from '../rendering/fieldTexts';
@@ -65,9 +65,7 @@ export async function reviseBatch(
   let unsentCertificates = listUnsentCertificates(database, batchId, 0, CHUNK_SIZE);
   while (unsentCertificates.length > 0) {
     chunks.push(unsentCertificates.map((unsent) => reviseCertificate(unsent, batch, revision)));
-    control.onProgress?.({ completedCount: Math.min(chunks.length * CHUNK_SIZE, totalCount), totalCount });
-    await yieldToEventLoop();
-    throwIfCancelled(control);
+    await completeStep(control, Math.min(chunks.length * CHUNK_SIZE, totalCount), totalCount);
     const nextRowIndex = unsentCertificates[unsentCertificates.length - 1].rowIndex + 1;
     unsentCertificates = listUnsentCertificates(database, batchId, nextRowIndex, CHUNK_SIZE);
   }

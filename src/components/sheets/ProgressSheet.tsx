@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { getPercent } from '../../domain/progress';
 import type { TaskState } from '../../hooks/useLongTask';
 import { useTranslation } from '../../hooks/useTranslation';
 import { AppText } from '../AppText';
@@ -22,7 +23,7 @@ export function ProgressSheet({ title, task, unit = 'count' }: ProgressSheetProp
   function describeProgress(): string {
     if (totalCount === 0) return t('common.preparing');
     if (unit === 'percent')
-      return t('common.percent', { percent: Math.floor((100 * completedCount) / totalCount) });
+      return t('common.percent', { percent: getPercent({ completedCount, totalCount }) });
     return t('common.position', { current: completedCount, total: totalCount });
   }
 

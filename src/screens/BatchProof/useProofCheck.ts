@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
-import { isCancellation, type Progress } from '../../domain/progress';
+import { getPercent, isCancellation, type Progress } from '../../domain/progress';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { stageRecipients } from '../../services/draftRoster';
 import { checkProofs, type ProofFlag } from '../../services/proofBatch';
@@ -33,7 +33,7 @@ export function useProofCheck(batchId: string): ProofCheck {
     let shownPercent = -1;
 
     function showProgress(progress: Progress): void {
-      const percent = Math.floor((100 * progress.completedCount) / progress.totalCount);
+      const percent = getPercent(progress);
       if (percent > shownPercent) setReport({ ...progress, flags: [...flags] });
       shownPercent = percent;
     }

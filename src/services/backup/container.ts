@@ -13,8 +13,7 @@ import {
 } from '../../domain/backup/containerHeader';
 import type { ScryptParameters } from '../../domain/backup/scryptParameters';
 import { AppError } from '../../domain/errors';
-import type { TaskControl } from '../../domain/progress';
-import { completeStep, createStageControl } from '../../domain/stagedProgress';
+import { completeStep, createStageControl, type TaskControl } from '../../domain/progress';
 import type { ServiceContext } from '../serviceContext';
 import {
   areBytesEqual,

@@ -2,8 +2,7 @@ import { isEntryAllowed, listPages, MANIFEST_PATH } from '../../domain/backup/ar
 import type { ContentCounts } from '../../domain/backup/contentCounts';
 import { toCalendarDate } from '../../domain/calendarDate';
 import { AppError } from '../../domain/errors';
-import { throwIfCancelled, type TaskControl } from '../../domain/progress';
-import { createStageControl } from '../../domain/stagedProgress';
+import { createStageControl, throwIfCancelled, type TaskControl } from '../../domain/progress';
 import type { FileStore } from '../../platform/fileStore';
 import { joinUri } from '../../platform/fileUris';
 import type { OutputFile } from '../../platform/shareSheet';
