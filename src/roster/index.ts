@@ -5,7 +5,7 @@ export { listDataRows } from './grid';
 export { findHeaderRowNumber, HEADER_SEARCH_ROW_COUNT } from './headerRow';
 export { applyFieldMap, suggestRosterMapping } from './mapping';
 export { buildRosterTable, readRosterContent, readRosterTable } from './readRoster';
-export { checkRosterSize } from './rosterSize';
+export { assertRosterSize } from './rosterSize';
 export { applyRowFixes, buildFixedRow, buildNoPhoneFixes, buildRemovalFixes } from './rowFixes';
 export * from './types';
 export { getRowName, validateRoster, validateRow } from './validateRoster';

@@ -1,5 +1,5 @@
 import { AppError } from '../domain/errors';
-import { checkRosterSize } from './rosterSize';
+import { assertRosterSize } from './rosterSize';
 
 /** The XML of a workbook may be this many times the size limit of a file. */
 const MAX_EXPANSION_FACTOR = 4;
@@ -16,7 +16,7 @@ export function inflateWorkbook(bytes: Uint8Array): Uint8Array {
   function selectEntry({ name, originalSize }: { name: string; originalSize: number }): boolean {
     if (MEDIA_PATH.test(name)) return false;
     inflatedByteCount += originalSize;
-    checkRosterSize(inflatedByteCount / MAX_EXPANSION_FACTOR);
+    assertRosterSize(inflatedByteCount / MAX_EXPANSION_FACTOR);
     return true;
   }
 

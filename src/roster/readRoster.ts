@@ -5,7 +5,7 @@ import { findHeaderRowNumber } from './headerRow';
 import { inflateWorkbook } from './inflateWorkbook';
 import { readDelimitedText } from './readDelimitedText';
 import { readWorkbook } from './readWorkbook';
-import { checkRosterSize } from './rosterSize';
+import { assertRosterSize } from './rosterSize';
 import type {
   ReadOptions,
   RosterContent,
@@ -58,7 +58,7 @@ function readFileContent(fileName: string, bytes: Uint8Array, encoding?: string)
 
 /** Decodes `source`. The format comes from the content, because file names are often wrong. */
 export function readRosterContent(source: RosterSource, encoding?: string): RosterContent {
-  checkRosterSize(source.kind === 'paste' ? source.text.length : source.bytes.length);
+  assertRosterSize(source.kind === 'paste' ? source.text.length : source.bytes.length);
   if (source.kind === 'paste') return { kind: 'text', text: source.text };
   return readFileContent(source.fileName, source.bytes, encoding);
 }

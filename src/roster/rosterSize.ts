@@ -2,7 +2,7 @@ import { AppError } from '../domain/errors';
 import { BYTES_PER_MEGABYTE, MAX_ROSTER_MEGABYTES } from '../domain/limits';
 
 /** Throws `rosterTooLarge` if `byteCount` is over the limit. */
-export function checkRosterSize(byteCount: number): void {
+export function assertRosterSize(byteCount: number): void {
   if (byteCount <= MAX_ROSTER_MEGABYTES * BYTES_PER_MEGABYTE) return;
   throw new AppError(
     'rosterTooLarge',

@@ -1,4 +1,4 @@
-import { checkRosterSize, type RosterFile } from '../roster';
+import { assertRosterSize, type RosterFile } from '../roster';
 import { readExternalFile } from './readExternalFile';
 import type { ServiceContext } from './serviceContext';
 
@@ -9,6 +9,6 @@ export async function pickRosterFile({
 }: ServiceContext): Promise<RosterFile | null> {
   const pickedDocument = await documentPicker.pickDocument();
   if (!pickedDocument) return null;
-  const bytes = await readExternalFile(fileStore, pickedDocument, checkRosterSize);
+  const bytes = await readExternalFile(fileStore, pickedDocument, assertRosterSize);
   return { kind: 'file', fileName: pickedDocument.name, bytes };
 }

@@ -10,7 +10,7 @@ export function createFakeFileStore(): FakeFileStore {
   const store = createMemoryFileStore();
   const { scheduleFailure, throwIfScheduled } = createFailureInjector();
 
-  function checkTarget(uri: string): string {
+  function assertTarget(uri: string): string {
     throwIfScheduled(uri);
     return uri;
   }
@@ -18,10 +18,10 @@ export function createFakeFileStore(): FakeFileStore {
   return {
     ...store,
     failNextWrite: scheduleFailure,
-    writeBytes: (uri, bytes) => store.writeBytes(checkTarget(uri), bytes),
-    writeBase64: (uri, base64) => store.writeBase64(checkTarget(uri), base64),
-    openWriter: (uri) => store.openWriter(checkTarget(uri)),
-    copyFile: async (sourceUri, targetUri) => store.copyFile(sourceUri, checkTarget(targetUri)),
-    moveFile: async (sourceUri, targetUri) => store.moveFile(sourceUri, checkTarget(targetUri)),
+    writeBytes: (uri, bytes) => store.writeBytes(assertTarget(uri), bytes),
+    writeBase64: (uri, base64) => store.writeBase64(assertTarget(uri), base64),
+    openWriter: (uri) => store.openWriter(assertTarget(uri)),
+    copyFile: async (sourceUri, targetUri) => store.copyFile(sourceUri, assertTarget(targetUri)),
+    moveFile: async (sourceUri, targetUri) => store.moveFile(sourceUri, assertTarget(targetUri)),
   };
 }

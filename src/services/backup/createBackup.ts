@@ -10,7 +10,7 @@ import type { ZipEntry } from '../../platform/zipArchiver';
 import { createOutputFile, runInScratchDirectory } from '../outputFiles';
 import type { ServiceContext } from '../serviceContext';
 import { openContainer, writeContainer } from './container';
-import { assertSpaceAvailable, sumSizes } from './fileAccess';
+import { assertBackupSpace, sumSizes } from './fileAccess';
 import { writeSnapshot, type Snapshot } from './writeSnapshot';
 
 export interface BackupFile extends OutputFile {
@@ -68,7 +68,7 @@ async function writeArchive(
       size: fileStore.getFileSize(fileStore.getDocumentUri(path)),
     }));
     // Two copies exist at a time: this directory and the archive, then the archive and the container.
-    assertSpaceAvailable(fileStore, sumSizes(jsonEntries) + 2 * sumSizes(imageEntries));
+    assertBackupSpace(fileStore, sumSizes(jsonEntries) + 2 * sumSizes(imageEntries));
 
     await copyImages(fileStore, snapshot.imagePaths, directoryUri, createStageControl(control, 50, 70));
     await zipArchiver.zipDirectory(directoryUri, zipUri, createStageControl(control, 70, 100));

@@ -21,7 +21,7 @@ export async function runWithHandle<Handle extends { close(): void }, Result>(
 }
 
 /** Throws `backupNeedsSpace`, with the amount that the user must free, unless `byteCount` more bytes fit. */
-export function assertSpaceAvailable(fileStore: FileStore, byteCount: number): void {
+export function assertBackupSpace(fileStore: FileStore, byteCount: number): void {
   const missingByteCount = byteCount + FREE_SPACE_MARGIN - fileStore.getFreeSpace();
   if (missingByteCount > 0) {
     throw new AppError(

@@ -11,7 +11,7 @@ import type { ServiceContext } from '../serviceContext';
 import { createChecksumCodec, type ChunkCodec } from './chunkCodec';
 import { commitRestore } from './commitRestore';
 import { extractPayload, openContainer, unlockContainer, type Container } from './container';
-import { assertSpaceAvailable } from './fileAccess';
+import { assertBackupSpace } from './fileAccess';
 import { stageArchive, type StagedBackup, type StagingArea } from './stageArchive';
 
 export interface RestorePreview {
@@ -37,7 +37,7 @@ async function copyDocument(
 ): Promise<void> {
   // On iOS the picker has made a copy in the cache. Moving it leaves no second copy behind.
   const isCached = uri.startsWith(fileStore.getCacheUri(''));
-  if (!isCached) assertSpaceAvailable(fileStore, 2 * (size ?? 0));
+  if (!isCached) assertBackupSpace(fileStore, 2 * (size ?? 0));
   try {
     await (isCached ? fileStore.moveFile(uri, targetUri) : fileStore.copyFile(uri, targetUri));
   } catch (cause) {
@@ -76,7 +76,7 @@ async function stageDocument(
   const payloadUri = joinUri(area.directoryUri, 'payload.zip');
   await copyDocument(fileStore, pickedDocument, containerUri);
   const container = await openContainer(context, containerUri);
-  assertSpaceAvailable(fileStore, container.payloadLength);
+  assertBackupSpace(fileStore, container.payloadLength);
 
   const keyPercent = container.scryptParameters ? 50 : 0;
   const payloadPercent = keyPercent + 15;

@@ -18,7 +18,7 @@ import { completeStep, createStageControl, type TaskControl } from '../../domain
 import type { FileStore } from '../../platform/fileStore';
 import { joinUri } from '../../platform/fileUris';
 import type { ServiceContext } from '../serviceContext';
-import { assertSpaceAvailable, sumSizes } from './fileAccess';
+import { assertBackupSpace, sumSizes } from './fileAccess';
 
 export interface StagingArea {
   /** Holds the extracted entries. */
@@ -56,7 +56,7 @@ async function extractArchive(
   if (forbiddenEntry) throw createDamagedError(`The entry ${JSON.stringify(forbiddenEntry)} is not allowed`);
   if (new Set(paths).size !== paths.length) throw createDamagedError('Entry paths must be unique');
   const pageSize = sumSizes(entries.filter(({ path }) => isPagePath(path)));
-  assertSpaceAvailable(fileStore, Math.max(sumSizes(entries), DATABASE_BYTES_PER_JSON_BYTE * pageSize));
+  assertBackupSpace(fileStore, Math.max(sumSizes(entries), DATABASE_BYTES_PER_JSON_BYTE * pageSize));
 
   await zipArchiver.extractEntries(zipUri, paths, directoryUri, control).catch(throwArchiveError);
   fileStore.deleteFile(zipUri);

@@ -147,7 +147,7 @@ describe('for any 1 to 3 lines of up to 20 characters', () => {
     ),
   );
 
-  function checkProperty(checkLines: (lines: string[]) => void): void {
+  function assertProperty(checkLines: (lines: string[]) => void): void {
     fc.assert(fc.property(fc.array(lineArbitrary, { minLength: 1, maxLength: 3 }), checkLines), {
       seed: 20270109,
       numRuns: 300,
@@ -159,7 +159,7 @@ describe('for any 1 to 3 lines of up to 20 characters', () => {
   }
 
   test.each(['round', 'square'] as const)('a %s seal draws every character once', (shape) => {
-    checkProperty((lines) => {
+    assertProperty((lines) => {
       expect(sortCharacters(layoutSealLines({ shape, lines }).map(({ text }) => text))).toBe(
         sortCharacters(lines),
       );
@@ -167,14 +167,14 @@ describe('for any 1 to 3 lines of up to 20 characters', () => {
   });
 
   test('the text of a round seal stays inside its border', () => {
-    checkProperty((lines) => {
+    assertProperty((lines) => {
       const corners = layoutSealLines({ lines }).flatMap(getTextCorners);
       expect(Math.max(...corners.map(({ x, y }) => Math.hypot(x, y)))).toBeLessThan(89);
     });
   });
 
   test('the text of a square seal stays inside its border', () => {
-    checkProperty((lines) => {
+    assertProperty((lines) => {
       const corners = layoutSealLines({ shape: 'square', lines }).flatMap(getTextCorners);
       expect(Math.max(...corners.flatMap(({ x, y }) => [Math.abs(x), Math.abs(y)]))).toBeLessThan(84);
     });
