@@ -6,11 +6,11 @@ import { getDeviceLanguage } from '../../src/domain/deviceLocale';
 import { isRtlLanguage, type LanguageTag } from '../../src/domain/languages';
 import type { PlatformAdapters } from '../../src/platform/adapters';
 
-const POLL_INTERVAL_MILLISECONDS = 200;
+const POLL_INTERVAL_MS = 200;
 
 // The app owns the object that publishes database changes, so code outside it has to poll.
 function startPolling(listener: () => void): () => void {
-  const interval = setInterval(listener, POLL_INTERVAL_MILLISECONDS);
+  const interval = setInterval(listener, POLL_INTERVAL_MS);
   return () => clearInterval(interval);
 }
 

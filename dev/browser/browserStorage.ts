@@ -8,7 +8,7 @@ import { createSqlJsConnection } from '../fakes/sqlJsConnection';
 import { createBlobUrl } from './browserFiles';
 
 const DATABASE_KEY = 'conferra.db';
-const SAVE_DELAY_MILLISECONDS = 150;
+const SAVE_DELAY_MS = 150;
 const ATTACHED_DATABASES_QUERY = "SELECT name FROM pragma_database_list WHERE name NOT IN ('main', 'temp')";
 
 interface Persistent {
@@ -33,7 +33,7 @@ export async function loadBrowserConnection(): Promise<SqlConnection & Persisten
   }
 
   function scheduleSave(): void {
-    saveTimeout ??= setTimeout(flushChanges, SAVE_DELAY_MILLISECONDS);
+    saveTimeout ??= setTimeout(flushChanges, SAVE_DELAY_MS);
   }
 
   return {

@@ -4,7 +4,7 @@ import { routeToBundleSnapshot } from './bundleSnapshot';
 import { setSafeAreaInsets } from './devices';
 import { PAGE_URL } from './server';
 
-const LAUNCH_TIMEOUT_MILLISECONDS = 90_000;
+const LAUNCH_TIMEOUT_MS = 90_000;
 
 /** Playwright's `test`, which also fails if the page throws an uncaught error. */
 export const test = baseTest.extend({
@@ -22,7 +22,7 @@ async function launchApp(page: Page, navigate: () => Promise<unknown>): Promise<
     page
       .locator('#root [role=button], #root button')
       .first()
-      .waitFor({ state: 'attached', timeout: LAUNCH_TIMEOUT_MILLISECONDS }),
+      .waitFor({ state: 'attached', timeout: LAUNCH_TIMEOUT_MS }),
   );
   await Promise.race([firstError, firstScreen]);
 }

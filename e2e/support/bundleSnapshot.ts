@@ -6,12 +6,12 @@ import type { AddressInfo } from 'node:net';
 import { request, type Page } from '@playwright/test';
 import { PAGE_URL, SERVER_URL } from './server';
 
-const COLD_BUILD_TIMEOUT_MILLISECONDS = 10 * 60_000;
+const COLD_BUILD_TIMEOUT_MS = 10 * 60_000;
 
 async function requestBundle(): Promise<Buffer> {
   const client = await request.newContext({
     baseURL: SERVER_URL,
-    timeout: COLD_BUILD_TIMEOUT_MILLISECONDS,
+    timeout: COLD_BUILD_TIMEOUT_MS,
     extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
   });
   try {

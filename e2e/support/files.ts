@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { test, type FileChooser, type Page } from '@playwright/test';
 
-const DOWNLOAD_TIMEOUT_MILLISECONDS = 90_000;
+const DOWNLOAD_TIMEOUT_MS = 90_000;
 
 export interface DownloadedFile {
   fileName: string;
@@ -13,7 +13,7 @@ export interface DownloadedFile {
 /** Returns the file that `action` shares, prints, attaches or saves. */
 export async function captureDownload(page: Page, action: () => Promise<unknown>): Promise<DownloadedFile> {
   const [download] = await Promise.all([
-    page.waitForEvent('download', { timeout: DOWNLOAD_TIMEOUT_MILLISECONDS }),
+    page.waitForEvent('download', { timeout: DOWNLOAD_TIMEOUT_MS }),
     action(),
   ]);
   const fileName = download.suggestedFilename();

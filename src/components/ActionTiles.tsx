@@ -41,7 +41,7 @@ function ActionTile({ icon, label, onPress, isBusy, isDisabled }: TileAction): R
   );
 }
 
-/** A row of icon tiles. They wrap in pairs when their labels need the room, so that four form a grid. */
+/** A row of icon tiles. They wrap in pairs when their labels need the space, so that four form a grid. */
 export function ActionTiles({ actions }: { actions: TileAction[] }): ReactElement {
   const pairs = Array.from({ length: Math.ceil(actions.length / 2) }, (_, index) =>
     actions.slice(2 * index, 2 * index + 2),

@@ -5,7 +5,7 @@ import { createThemedStyles, RADII, SPACING } from '../theme';
 
 const STEPS = ['source', 'columns', 'proof'] as const;
 
-/** Shows how far a draft batch is on its way to being generated. */
+/** The step indicator of a draft batch. */
 export function BatchSteps({ step }: { step: (typeof STEPS)[number] }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();

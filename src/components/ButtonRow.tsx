@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme';
 import { Button, type ButtonProps } from './Button';
 
-/** Buttons side by side, the primary one last. They stack when their labels need the room. */
+/** Buttons side by side, the primary one last. They stack when their labels need the space. */
 export function ButtonRow({ buttons }: { buttons: ButtonProps[] }): ReactElement {
   return (
     <View style={styles.row}>

@@ -2,7 +2,7 @@ import { createContext, useCallback, useRef, type ReactElement } from 'react';
 import { ScrollView, type ScrollViewProps, type TextInput } from 'react-native';
 import { SPACING } from '../theme';
 
-// Leaves room for the label above a field and for its error below.
+// Leaves space for the label above a field and for its error below.
 const FIELD_MARGIN = SPACING.xxl;
 
 type MeasurableInput = Pick<TextInput, 'measureInWindow'>;

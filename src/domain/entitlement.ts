@@ -11,7 +11,7 @@ export type ProStatus = 'none' | 'active' | 'expired';
 
 export const NO_ENTITLEMENT: Entitlement = { plan: 'none', expiresAt: null };
 
-const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
+const DAY_MS = 24 * 60 * 60 * 1000;
 const BILLING_PERIOD_DAYS = { monthly: 31, yearly: 366 };
 /** How long a subscription holds after its renewal date while the store is unreachable. */
 const OFFLINE_GRACE_DAYS = 30;
@@ -22,12 +22,12 @@ const OFFLINE_GRACE_DAYS = 30;
  */
 export function createEntitlement(plan: ProPlan, now: Date, expirationTime?: number): Entitlement {
   if (plan === 'lifetime') return { plan, expiresAt: null };
-  const renewalTime = expirationTime ?? now.getTime() + BILLING_PERIOD_DAYS[plan] * MILLISECONDS_PER_DAY;
+  const renewalTime = expirationTime ?? now.getTime() + BILLING_PERIOD_DAYS[plan] * DAY_MS;
   // Rounding to a day keeps the result equal across the refreshes of one day, which then write nothing.
-  const renewalDay = Math.ceil(Math.max(renewalTime, now.getTime()) / MILLISECONDS_PER_DAY);
+  const renewalDay = Math.ceil(Math.max(renewalTime, now.getTime()) / DAY_MS);
   return {
     plan,
-    expiresAt: new Date((renewalDay + OFFLINE_GRACE_DAYS) * MILLISECONDS_PER_DAY).toISOString(),
+    expiresAt: new Date((renewalDay + OFFLINE_GRACE_DAYS) * DAY_MS).toISOString(),
   };
 }
 

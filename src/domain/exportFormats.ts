@@ -32,9 +32,9 @@ export const MIME_TYPES: Record<ExportFormat | 'zip', string> = {
 
 export const DOTS_PER_INCH: Record<ExportQuality, number> = { screen: 150, print: 300 };
 
-const MILLIMETRES_PER_INCH = 25.4;
+const MILLIMETERS_PER_INCH = 25.4;
 const PORTRAIT_INCH_SIZES: Record<Paper, Size> = {
-  a4: { width: 210 / MILLIMETRES_PER_INCH, height: 297 / MILLIMETRES_PER_INCH },
+  a4: { width: 210 / MILLIMETERS_PER_INCH, height: 297 / MILLIMETERS_PER_INCH },
   letter: { width: 8.5, height: 11 },
 };
 

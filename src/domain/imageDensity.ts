@@ -1,12 +1,12 @@
 // A captured image declares no density, so other programs would print it at 72 dpi, four times too large.
-const INCHES_PER_METRE = 39.3701;
+const INCHES_PER_METER = 39.3701;
 
 const PNG_SIGNATURE_LENGTH = 8;
 /** The length, the type and the checksum around the data of a chunk. */
 const PNG_CHUNK_OVERHEAD = 12;
 const PNG_DENSITY_DATA_LENGTH = 9;
 const PNG_CHUNK_TYPES = { pHYs: 0x70485973, IDAT: 0x49444154 };
-const PNG_UNIT_METRE = 1;
+const PNG_UNIT_METER = 1;
 const CRC32_POLYNOMIAL = 0xedb88320;
 
 const JFIF_IDENTIFIER = 0x4a464946;
@@ -27,14 +27,14 @@ function computeCrc32(bytes: Uint8Array): number {
 }
 
 function buildDensityChunk(dotsPerInch: number): Uint8Array {
-  const dotsPerMetre = Math.round(dotsPerInch * INCHES_PER_METRE);
+  const dotsPerMeter = Math.round(dotsPerInch * INCHES_PER_METER);
   const chunk = new Uint8Array(PNG_CHUNK_OVERHEAD + PNG_DENSITY_DATA_LENGTH);
   const view = createDataView(chunk);
   view.setUint32(0, PNG_DENSITY_DATA_LENGTH);
   view.setUint32(4, PNG_CHUNK_TYPES.pHYs);
-  view.setUint32(8, dotsPerMetre);
-  view.setUint32(12, dotsPerMetre);
-  view.setUint8(16, PNG_UNIT_METRE);
+  view.setUint32(8, dotsPerMeter);
+  view.setUint32(12, dotsPerMeter);
+  view.setUint8(16, PNG_UNIT_METER);
   view.setUint32(17, computeCrc32(chunk.subarray(4, 17)));
   return chunk;
 }

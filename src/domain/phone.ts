@@ -3,7 +3,7 @@ import { convertToAsciiDigits } from './digits';
 export const MIN_PHONE_DIGIT_COUNT = 6;
 export const MAX_PHONE_DIGIT_COUNT = 15;
 
-// Joining the digits of "4.47701E+11", "555 0100 ext. 12" or "123456; 654321" would dial a stranger.
+// Joining the digits of "4.47701E+11", "555 0100 ext. 12" or "123456; 654321" would produce a different number.
 const TEXT_BETWEEN_DIGITS = /\d[^\d\p{L}+,;]*[\p{L}+,;]\D*\d/u;
 // "+44 (0)20" shows the trunk prefix, which is not dialled after a country code.
 const OPTIONAL_TRUNK_PREFIX = /(\+\d{1,3})\s*\(0\)/;

@@ -51,7 +51,7 @@ function getDistanceToBox({ x, y }: Offset, box: Box): number {
   );
 }
 
-/** Returns the drawn element nearest to `point`, because most lines are thinner than a finger. */
+/** Returns the drawn element nearest to `point`, because most lines are smaller than a touch target. */
 export function findNearestElement(
   scene: CertificateScene,
   design: CertificateDesign,

@@ -42,7 +42,7 @@ function listCoveredFields(
   });
 }
 
-/** An overlap that the user made stays. One that the new style causes sends the element back to the composition. */
+/** An overlap that the user made stays. One that the new style causes resets the position of the element. */
 function resolveNewOverlaps(
   oldDesign: CertificateDesign,
   newDesign: CertificateDesign,
@@ -59,7 +59,7 @@ function resolveNewOverlaps(
     );
   });
   if (collidingIds.length === 0) return newDesign;
-  // An element that went back may now lie under another moved one.
+  // A reset element may now overlap another moved one.
   return resolveNewOverlaps(oldDesign, resetPositions(newDesign, collidingIds), values);
 }
 

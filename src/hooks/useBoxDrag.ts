@@ -25,7 +25,7 @@ export interface BoxDrag {
   createGesture: (transformBox: BoxTransform) => PanGesture;
 }
 
-// Less than the distance that activates a scroll view or a zoomed parent, so the box wins over them.
+// Less than the distance that activates a scroll view or a zoomed parent, so this gesture activates first.
 const ACTIVATION_DISTANCE = 5;
 
 /** Follows drags of a box on the UI thread. */

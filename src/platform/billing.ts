@@ -53,7 +53,7 @@ const ERROR_CODES: Record<NativeErrorCode, string> = {
   ERR_STORE_CANCELLED: 'cancelled',
 };
 
-const QUERY_TIMEOUT_MILLISECONDS = 20_000;
+const QUERY_TIMEOUT_MS = 20_000;
 
 async function callStore<Result>(request: (store: StoreBillingModule) => Promise<Result>): Promise<Result> {
   const store = loadStoreBillingModule();
@@ -72,11 +72,8 @@ async function callStore<Result>(request: (store: StoreBillingModule) => Promise
 function applyTimeout<Result>(query: Promise<Result>): Promise<Result> {
   return new Promise((resolve, reject) => {
     const timerId = setTimeout(
-      () =>
-        reject(
-          new AppError('storeUnreachable', `StoreBilling timed out after ${QUERY_TIMEOUT_MILLISECONDS} ms`),
-        ),
-      QUERY_TIMEOUT_MILLISECONDS,
+      () => reject(new AppError('storeUnreachable', `StoreBilling timed out after ${QUERY_TIMEOUT_MS} ms`)),
+      QUERY_TIMEOUT_MS,
     );
     query.then(resolve, reject).finally(() => clearTimeout(timerId));
   });

@@ -45,8 +45,8 @@ function isLastCommaFirstList(lines: string[]): boolean {
   if (isNameHeader(lines[0])) return true;
   if (pairs.some((parts) => parts.length > 2 || !parts[1].startsWith(' '))) return false;
   const hasFullNames = pairs.every(([first]) => first.trim().includes(' '));
-  const distinctShare = new Set(pairs.map(([, second]) => second.trim())).size / pairs.length;
-  return !(hasFullNames && distinctShare < 0.7);
+  const distinctFraction = new Set(pairs.map(([, second]) => second.trim())).size / pairs.length;
+  return !(hasFullNames && distinctFraction < 0.7);
 }
 
 /** Prefers the delimiter that splits a header, and otherwise the one that most lines have. */

@@ -60,10 +60,10 @@ function buildPreview(sample: Uint8Array, encoding: RosterEncoding): EncodingPre
  * them, for a file in which only a few characters are damaged.
  */
 export function listEncodingPreviews(bytes: Uint8Array, language: LanguageTag): EncodingPreview[] {
-  const centreIndex = bytes.findIndex((byte) => byte >= FIRST_NON_ASCII_BYTE);
+  const centerIndex = bytes.findIndex((byte) => byte >= FIRST_NON_ASCII_BYTE);
   const sample = bytes.subarray(
-    Math.max(0, centreIndex - PREVIEW_BYTE_COUNT),
-    centreIndex + PREVIEW_BYTE_COUNT,
+    Math.max(0, centerIndex - PREVIEW_BYTE_COUNT),
+    centerIndex + PREVIEW_BYTE_COUNT,
   );
   const getRank = ({ languages }: EncodingPreview): number => (languages.includes(language) ? 0 : 1);
   return (Object.keys(ENCODING_LANGUAGES) as RosterEncoding[])

@@ -39,7 +39,7 @@ export function findInheritedFieldMap(database: Database, batchId: string): Fiel
   return (findBatch(database, batch.parentBatchId) ?? batch).fieldMap;
 }
 
-/** Gives a draft the recipients of an earlier batch, with its corrections and latecomers, as an editable list. */
+/** Gives a draft the recipients of an earlier batch, with its corrected and added rows, as an editable list. */
 export function copyBatchRecipients(database: Database, sourceBatchId: string, draftBatchId: string): void {
   const { title, fieldMap } = getBatch(database, sourceBatchId);
   const recipients = listRecipients(database, sourceBatchId, 0, getNextRowIndex(database, sourceBatchId));

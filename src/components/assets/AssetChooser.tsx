@@ -51,7 +51,7 @@ function useLibraryAssets(kind: AssetKind, onAdded: (asset: SlotAsset) => void):
 export function AssetChooser({ kind, selectedAsset, onChange }: AssetChooserProps): ReactElement {
   const { t } = useTranslation();
   const libraryAssets = useLibraryAssets(kind, onChange);
-  // An asset that has left the library stays on offer after another choice, so that the user can return to it.
+  // An asset that was deleted from the library stays listed, so that it can be selected again.
   const [initialAsset] = useState(selectedAsset);
   const assets = appendIfMissing(appendIfMissing(libraryAssets, initialAsset), selectedAsset);
 

@@ -18,7 +18,7 @@ interface BatchEntryRowProps extends BatchEntry {
   onPress: (entry: BatchEntry) => void;
 }
 
-/** In a narrower window, or with larger text, the name needs the room. */
+/** In a narrower window, or with larger text, the name needs the space. */
 const MIN_WINDOW_WIDTH_FOR_INITIALS = 360;
 
 function preventLineBreaks(text: string): string {

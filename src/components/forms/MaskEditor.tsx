@@ -20,7 +20,7 @@ interface MaskEditorProps {
   onChange: (masks: Mask[]) => void;
 }
 
-/** Leaves room for the position buttons below the form. */
+/** Leaves space for the position buttons below the form. */
 const CANVAS_HEIGHT_FRACTION = 0.46;
 /** Where a form usually has the name of the recipient. */
 const FIRST_MASK_BOX: RelativeBox = { x: 0.28, y: 0.42, width: 0.44, height: 0.12 };

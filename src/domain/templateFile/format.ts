@@ -31,7 +31,7 @@ const templateFileSchema = z.object({
   design: sharedDesignSchema,
 });
 
-/** A design as a file holds it. It has no place for an asset, a path or a field value. */
+/** A design as a file holds it. It has no property for an asset, a path or a field value. */
 export type SharedDesign = z.infer<typeof sharedDesignSchema>;
 
 export interface TemplateFile {

@@ -2,7 +2,7 @@ import type { Box } from '../../domain/geometry';
 import { isRtlLanguage } from '../../domain/languages';
 import type { Block, LayoutContext, LayoutElement, MeasuredBlock } from './block';
 
-/** Sizes are tuned for the height of a landscape page. A portrait page has room for more. */
+/** Sizes are tuned for the height of a landscape page. A portrait page has space for more. */
 const PORTRAIT_SCALE = 1.12;
 /** Leaves some height for the gaps and margins to share. */
 const MAX_HEIGHT_FRACTION = 0.98;

@@ -24,7 +24,7 @@ export interface SegmentFont {
 const WIDTH_SAFETY_FACTOR = 1.03;
 
 /** Binding two last words that are a larger share of their paragraph would leave the first line too short. */
-const MAX_LAST_WORDS_SHARE = 0.65;
+const MAX_LAST_WORDS_FRACTION = 0.65;
 /** Two words, one of them hyphenated. More segments after the last space are CJK characters, not a word. */
 const MAX_LAST_WORDS_SEGMENT_COUNT = 3;
 
@@ -61,7 +61,7 @@ function bindLastWords(segments: Segment[], font: SegmentFont, maxWidth: number)
   const startIndex = segments.findLastIndex(({ text }) => text.endsWith(' '));
   if (startIndex < 1 || segments.length - startIndex > MAX_LAST_WORDS_SEGMENT_COUNT) return segments;
   const lastWords = measureSegment(joinSegments(segments.slice(startIndex)), font);
-  const widthLimit = Math.min(maxWidth, getLineWidth(segments) * MAX_LAST_WORDS_SHARE);
+  const widthLimit = Math.min(maxWidth, getLineWidth(segments) * MAX_LAST_WORDS_FRACTION);
   return getLineWidth([lastWords]) <= widthLimit ? [...segments.slice(0, startIndex), lastWords] : segments;
 }
 

@@ -18,7 +18,7 @@ const FRAME_HEIGHT_EM = 2.4;
 const FRAME_WIDTH_FACTOR = 1.25;
 const FRAME_EXTRA_WIDTH_EM = 2;
 
-/** Android clips a Text at its padding, so only spaces make room for a swash at the aligned edge. */
+/** Android clips a Text at its padding, so only space characters reserve width for a swash at the aligned edge. */
 function getSwashPadding({ text, faceId, align, direction }: TextLine): string {
   if (align === 'center' || direction === 'rtl') return '';
   const overhang = measureOverhangs(text, faceId)[align];

@@ -17,14 +17,14 @@ interface DraftCardProps {
   children: ReactNode;
 }
 
-const THUMBNAIL_WIDTH_SHARE = 0.37;
+const THUMBNAIL_WIDTH_FRACTION = 0.37;
 const MAX_THUMBNAIL_HEIGHT = 120;
 
 /** A thumbnail of the first certificate, beside `children`. */
 export function DraftCard({ draft: { batch, design }, recipient, children }: DraftCardProps): ReactElement {
   const { database, clock } = useServiceContext();
   const { t } = useTranslation();
-  const maxWidth = useContentWidth() * THUMBNAIL_WIDTH_SHARE;
+  const maxWidth = useContentWidth() * THUMBNAIL_WIDTH_FRACTION;
   const values = useMemo(() => {
     const fields = recipient ?? {
       name: t('roster.roles.name'),

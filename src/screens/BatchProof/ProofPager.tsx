@@ -18,7 +18,7 @@ interface ProofPagerProps {
   onChangeIndex: (index: number) => void;
 }
 
-const MAX_HEIGHT_SHARE = 0.45;
+const MAX_HEIGHT_FRACTION = 0.45;
 const MIN_SWIPE_DISTANCE = SPACING.xl;
 
 export function ProofPager({
@@ -30,7 +30,7 @@ export function ProofPager({
 }: ProofPagerProps): ReactElement {
   const { t, direction } = useTranslation();
   const maxWidth = useContentWidth();
-  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_SHARE;
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   const movePage = (offset: number): void => onChangeIndex(clamp(index + offset, 0, totalCount - 1));
 
   const swipe = Gesture.Pan()

@@ -14,7 +14,7 @@ import { createCustomTemplate } from '../../services/customTemplates';
 import { redactDesign } from '../../services/templateFile/redactDesign';
 import { useEditor, useEditorActions, useEditorState } from './editorContext';
 
-/** In a narrower window, Redo moves to the menu to leave room for the title. */
+/** In a narrower window, Redo moves to the menu to leave space for the title. */
 const MIN_REDO_BUTTON_WINDOW_WIDTH = 375;
 
 /** Undo, redo and the menu of the title bar. */

@@ -65,7 +65,7 @@ function OverflowNotice({ visibleTab }: { visibleTab: EditorTab | null }): React
   );
 }
 
-/** With `isCompact`, a selected field takes the room of the tabs. */
+/** With `isCompact`, a selected field takes the space of the tabs. */
 export function EditorPanels({ isCompact, height }: { isCompact: boolean; height: number }): ReactElement {
   const tab = useEditorState((state) => state.tab);
   const adjustedId = useEditorState(({ isAdjusting, selectedId }) => (isAdjusting ? selectedId : null));

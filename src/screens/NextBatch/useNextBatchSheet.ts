@@ -6,7 +6,7 @@ import { useStackNavigation } from '../../navigation/routes';
 
 interface NextBatchSheetState {
   isOpen: boolean;
-  /** Opens the paywall instead if the service would refuse, so that nobody fills in the form for nothing. */
+  /** Opens the paywall instead if `createNextBatch` would throw `proRequired`. */
   open: () => void;
   close: () => void;
 }

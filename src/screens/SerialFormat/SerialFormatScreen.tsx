@@ -13,7 +13,7 @@ import { COMPACT_FONT_SCALE, SPACING } from '../../theme';
 import { AffixFields } from './AffixFields';
 import { useSerialForm } from './useSerialForm';
 
-/** In a shorter window, a pinned example and the keyboard would leave no room for the focused field. */
+/** In a shorter window, a pinned example and the keyboard would leave no space for the focused field. */
 const MIN_PINNING_WINDOW_HEIGHT = 660;
 
 export function SerialFormatScreen(): ReactElement {

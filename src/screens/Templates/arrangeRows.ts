@@ -8,7 +8,7 @@ export interface TemplateRow {
 
 /**
  * Packs `listings` into rows of one orientation each, so that the pages of a row have one height. A listing
- * joins the last row of its orientation while that row has room, which keeps the order nearly intact.
+ * joins the last row of its orientation while that row has space, which keeps the order nearly intact.
  */
 export function arrangeRows(
   listings: TemplateListing[],

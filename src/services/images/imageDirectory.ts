@@ -6,12 +6,12 @@ import type { ServiceContext } from '../serviceContext';
 const IMAGE_DIRECTORY = 'images';
 
 /** An open screen may hold these before any record references them. */
-const pathsOfThisLaunch = new Set<string>();
+const pathsCreatedSinceLaunch = new Set<string>();
 
 /** Returns the path for a new StoredImage. */
 export function createImagePath(format: ImageFormat): string {
   const path = `${IMAGE_DIRECTORY}/${generateId()}.${format}`;
-  pathsOfThisLaunch.add(path);
+  pathsCreatedSinceLaunch.add(path);
   return path;
 }
 
@@ -20,7 +20,7 @@ export function deleteUnreferencedImages({
   database,
   fileStore,
 }: Pick<ServiceContext, 'database' | 'fileStore'>): void {
-  const retainedPaths = new Set([...listReferencedImagePaths(database), ...pathsOfThisLaunch]);
+  const retainedPaths = new Set([...listReferencedImagePaths(database), ...pathsCreatedSinceLaunch]);
   fileStore
     .listNames(fileStore.getDocumentUri(IMAGE_DIRECTORY))
     .map((name) => `${IMAGE_DIRECTORY}/${name}`)

@@ -8,7 +8,7 @@ import { SIZES } from '../../../theme';
 
 export interface WorkspaceLayout {
   isSideBySide: boolean;
-  /** True when the keyboard, or a short window, leaves no room for the whole page above the form. */
+  /** True when the keyboard, or a short window, leaves no space for the whole page above the form. */
   isCompact: boolean;
   canvasSize: Size;
   formHeight: number;
@@ -19,9 +19,9 @@ const BARS_HEIGHT = 132;
 const MIN_REGULAR_WINDOW_HEIGHT = 520;
 const MIN_CANVAS_HEIGHT = 56;
 const SIDE_PANEL_WIDTH = 340;
-/** The form needs room for the tabs and one field. */
+/** The form needs space for the tabs and one field. */
 const REGULAR_LIMITS = { maxCanvasFraction: 0.56, minFormHeight: 210 };
-/** The form needs room for one field and its error. */
+/** The form needs space for one field and its error. */
 const COMPACT_LIMITS = { maxCanvasFraction: 0.42, minFormHeight: 116 };
 
 export function useWorkspaceLayout(page: Size): WorkspaceLayout {
