@@ -6,10 +6,12 @@ const UNTRANSPILED_PACKAGES = [
   '@expo',
   '@noble',
   '@exodus',
+  'fontkit',
   'image-dimensions',
   'linebreak',
   'make-plural',
   'nanoid',
+  'unicode-properties',
   'unicode-trie',
 ];
 

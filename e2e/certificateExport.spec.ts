@@ -33,6 +33,12 @@ test('Share gives one A4 page with selectable text', async ({ page }) => {
   expect(readPdfText(bytes)).toContain('Priya Raman');
 });
 
+test('a Latin certificate needs no print engine', async ({ page }) => {
+  await page.route('**/print', (route) => route.abort());
+
+  expect(readPdfPageCount((await sharePdf(page)).bytes)).toBe(1);
+});
+
 for (const { qualityLabel, ...expectedInfo } of [
   { format: 'png', qualityLabel: 'For print', width: 3508, height: 2480 },
   { format: 'jpg', qualityLabel: 'For screen', width: 1754, height: 1240 },

@@ -4,8 +4,8 @@ import { buildCertificateHtml } from '../../src/rendering/buildCertificateHtml';
 import type { Scene } from '../../src/rendering/scene';
 import { listSceneResources } from '../../src/rendering/sceneResources';
 
-/** Returns the print HTML of scenes that have no images, with the font files that the app would inline. */
-export function buildPrintDocument(scenes: Scene[]): string {
+/** Returns the print HTML of `scenes`, with the font files that the app would inline. */
+export function buildPrintDocument(scenes: Scene[], imagesByPath: Record<string, Buffer> = {}): string {
   const { faceIds, latinFaceIds } = listSceneResources(scenes);
   const fontBase64ByFaceId = Object.fromEntries(
     faceIds.map((faceId) => {
@@ -13,5 +13,11 @@ export function buildPrintDocument(scenes: Scene[]): string {
       return [faceId, readFileSync(fontPath, 'base64')];
     }),
   );
-  return buildCertificateHtml(scenes, { fontBase64ByFaceId, imageDataUriByPath: {} });
+  const imageDataUriByPath = Object.fromEntries(
+    Object.entries(imagesByPath).map(([path, bytes]) => [
+      path,
+      `data:image/${path.endsWith('.png') ? 'png' : 'jpeg'};base64,${bytes.toString('base64')}`,
+    ]),
+  );
+  return buildCertificateHtml(scenes, { fontBase64ByFaceId, imageDataUriByPath });
 }

@@ -2,9 +2,11 @@ import type { CertificateDesign } from '../domain/design';
 import { DOTS_PER_INCH, getPixelSize, type FileOptions } from '../domain/exportFormats';
 import { setImageDensity } from '../domain/imageDensity';
 import { getFileName } from '../platform/fileUris';
+import { createPageDrawer } from '../rendering/pdf/drawPdfPage';
 import type { Scene } from '../rendering/scene';
 import { writeSinglePagePdf } from './pdf/assemblePdf';
 import { createHtmlBuilder } from './pdf/htmlBuilder';
+import { createPdfLoaders } from './pdf/pdfLoaders';
 import { countPageDictionaries, parsePrintedPages } from './pdf/pdfPages';
 import type { ServiceContext } from './serviceContext';
 
@@ -14,8 +16,14 @@ async function printScene(context: ServiceContext, scene: Scene, outputUri: stri
   await printer.printToPdf(html, { page: { width: scene.width, height: scene.height }, outputUri });
   const pdf = await fileStore.readBytes(outputUri);
   if (countPageDictionaries(pdf) === 1) return;
-  const [page] = await parsePrintedPages(pdf, 1);
-  await writeSinglePagePdf(fileStore, page, outputUri);
+  await writeSinglePagePdf(fileStore, await parsePrintedPages(pdf, 1), outputUri);
+}
+
+async function writeScenePdf(context: ServiceContext, scene: Scene, outputUri: string): Promise<void> {
+  const drawPage = createPageDrawer(createPdfLoaders(context));
+  const page = await drawPage(scene);
+  if (page) await writeSinglePagePdf(context.fileStore, [page], outputUri);
+  else await printScene(context, scene, outputUri);
 }
 
 /** Writes the `scene` of `design` to `outputUri`, as an image or as a vector PDF of exactly one page. */
@@ -24,7 +32,7 @@ export async function renderCertificate(
   { design, scene }: { design: CertificateDesign; scene: Scene },
   { format, quality, outputUri }: FileOptions & { outputUri: string },
 ): Promise<void> {
-  if (format === 'pdf') return printScene(context, scene, outputUri);
+  if (format === 'pdf') return writeScenePdf(context, scene, outputUri);
   const { captureQueue, fileStore } = context;
   await captureQueue.captureScene({ scene, format, outputUri, ...getPixelSize(design, quality) });
   const image = await fileStore.readBytes(outputUri);

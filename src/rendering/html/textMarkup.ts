@@ -1,8 +1,7 @@
 import type { LanguageTag } from '../../domain/languages';
 import type { TextLine } from '../scene';
-import { getFaceMetrics } from '../text/faceMetrics';
 import { FACE_FAMILIES, getIosFamily, isSystemFace, SYSTEM_FACES } from '../text/faces';
-import { getLineAnchorX } from '../text/lineAnchor';
+import { getBaselineY, getLineAnchorX } from '../text/lineAnchor';
 import { buildElement, escapeHtml, type Attributes } from './markup';
 
 // Alignment is physical, whereas `text-anchor` follows the direction of the text.
@@ -11,15 +10,10 @@ const TEXT_ANCHORS = {
   rtl: { left: 'end', center: 'middle', right: 'start' },
 };
 
-/** Centres the span from ascent to descent on `centerY`, as a React Native `Text` does within its line height. */
-function getFaceAttributes(
-  { faceId, fontSize }: TextLine,
-  centerY: number,
-  language?: LanguageTag,
-): Attributes {
+function getFaceAttributes(line: TextLine, centerY: number, language?: LanguageTag): Attributes {
+  const { faceId } = line;
   if (!isSystemFace(faceId)) {
-    const { ascent, descent } = getFaceMetrics(faceId);
-    return { y: centerY + ((ascent - descent) / 2) * fontSize, 'font-family': FACE_FAMILIES[faceId] };
+    return { y: getBaselineY({ ...line, faceId }), 'font-family': FACE_FAMILIES[faceId] };
   }
   // Only the print engine has the metrics of a system font.
   const { genericFamily, isBold } = SYSTEM_FACES[faceId];

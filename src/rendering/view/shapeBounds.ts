@@ -13,8 +13,13 @@ const EDGE_MARGIN = 2;
 
 const pathBoundsCache = createBoundedCache<number[]>(MAX_CACHE_ENTRY_COUNT);
 
+/** Returns the left, top, right and bottom of a path without its stroke. */
+export function getPathBounds(pathData: string): number[] {
+  return pathBoundsCache.getOrCreate(pathData, () => svgPathBbox(pathData));
+}
+
 function listPathCorners({ pathData, stroke, strokeWidth = 1 }: PathShape): Point[] {
-  const [left, top, right, bottom] = pathBoundsCache.getOrCreate(pathData, () => svgPathBbox(pathData));
+  const [left, top, right, bottom] = getPathBounds(pathData);
   if (left > right) return [];
   const margin = stroke ? strokeWidth * MITER_EXTENT : 0;
   return [

@@ -6,8 +6,9 @@ import { assertFreeSpace, runInScratchDirectory } from '../outputFiles';
 import { assemblePdf } from '../pdf/assemblePdf';
 import { readImageDataUri } from '../pdf/htmlBuilder';
 import type { ServiceContext } from '../serviceContext';
+import { drawSection } from './drawSection';
 import { layoutPlannedPage, type DesignSection, type ExportPlan } from './exportPlan';
-import { printSection } from './printSection';
+import { printSection, type PageChunk } from './printSection';
 
 /** Up to this page count, repeating the vector frame is smaller and faster than capturing an image of it. */
 const MAX_VECTOR_BACKDROP_PAGE_COUNT = 10;
@@ -49,16 +50,19 @@ export async function writeMergedPdf(
   assertFreeSpace(context.fileStore, ESTIMATED_BASE_BYTE_COUNT + pageCount * ESTIMATED_PAGE_BYTE_COUNT);
   let completedCount = 0;
   await assemblePdf(context.fileStore, { outputUri, pageCount }, async (addPages) => {
+    function addChunk({ pdfPages, pageIndexes }: PageChunk): void {
+      addPages(pdfPages, pageIndexes);
+      completedCount += pdfPages.length;
+      onProgress?.({ completedCount, totalCount: pageCount });
+      throwIfCancelled({ signal });
+    }
+
     for (const section of sections) {
-      const backdropDataUri = needsBackdropImage(section)
-        ? await captureBackdrop(context, section)
+      const remainder = await drawSection(context, section, { signal }, addChunk);
+      const backdropDataUri = needsBackdropImage(remainder)
+        ? await captureBackdrop(context, remainder)
         : undefined;
-      await printSection(context, section, { signal, backdropDataUri }, ({ pdfPages, pageIndexes }) => {
-        addPages(pdfPages, pageIndexes);
-        completedCount += pdfPages.length;
-        onProgress?.({ completedCount, totalCount: pageCount });
-        throwIfCancelled({ signal });
-      });
+      await printSection(context, remainder, { signal, backdropDataUri }, addChunk);
     }
   });
 }

@@ -1,10 +1,10 @@
-import type { PDFPageLeaf } from '@cantoo/pdf-lib';
 import { getPageSize } from '../../domain/geometry';
 import { throwIfCancelled, yieldToEventLoop, type TaskControl } from '../../domain/progress';
 import type { Certificate } from '../../domain/records';
 import { joinUri } from '../../platform/fileUris';
 import type { Scene } from '../../rendering/scene';
 import { runInScratchDirectory } from '../outputFiles';
+import type { PdfPages } from '../pdf/assemblePdf';
 import { createHtmlBuilder } from '../pdf/htmlBuilder';
 import { parsePrintedPages } from '../pdf/pdfPages';
 import type { ServiceContext } from '../serviceContext';
@@ -15,11 +15,13 @@ const PRINT_CHUNK_SIZE = 100;
 const LAYOUT_COUNT_PER_YIELD = 10;
 
 /** The three arrays have one element for each page. */
-export interface PrintedChunk {
+export interface PageChunk {
   certificates: Certificate[];
-  pdfPages: PDFPageLeaf[];
+  pdfPages: PdfPages;
   pageIndexes: number[];
 }
+
+export type ConsumeChunk = (chunk: PageChunk) => Promise<void> | void;
 
 interface PrintOptions extends Pick<TaskControl, 'signal'> {
   backdropDataUri?: string;
@@ -30,13 +32,13 @@ export async function printSection(
   context: ServiceContext,
   section: DesignSection,
   { signal, backdropDataUri }: PrintOptions,
-  consumeChunk: (chunk: PrintedChunk) => Promise<void> | void,
+  consumeChunk: ConsumeChunk,
 ): Promise<void> {
   const { database, fileStore, printer } = context;
   const buildHtml = createHtmlBuilder(context);
   const pageSize = getPageSize(section.design.paper, section.design.orientation);
 
-  async function printChunk(plannedPages: PlannedPage[], outputUri: string): Promise<PrintedChunk> {
+  async function printChunk(plannedPages: PlannedPage[], outputUri: string): Promise<PageChunk> {
     const certificates: Certificate[] = [];
     const scenes: Scene[] = [];
     for (const plannedPage of plannedPages) {

@@ -8,11 +8,13 @@ import { assertFreeSpace } from '../outputFiles';
 import { writeSinglePagePdf } from '../pdf/assemblePdf';
 import { renderCertificate } from '../renderCertificate';
 import type { ServiceContext } from '../serviceContext';
+import { drawSection } from './drawSection';
 import { layoutPlannedPage, type DesignSection, type ExportPlan } from './exportPlan';
-import { printSection } from './printSection';
+import { printSection, type PageChunk } from './printSection';
 
 /** Each file exists in the scratch directory, and again in the ZIP or the output directory. */
 const COPY_COUNT = 2;
+const FILE_COUNT_PER_YIELD = 10;
 
 /** Writes one file for each page of `plan` into `directoryUri`, and returns their URIs. */
 export async function writeSeparateFiles(
@@ -36,17 +38,21 @@ export async function writeSeparateFiles(
     if (fileNames.size === 1)
       assertFreeSpace(fileStore, fileStore.getFileSize(uri) * plan.pageCount * COPY_COUNT);
     onProgress?.({ completedCount: fileNames.size, totalCount: plan.pageCount });
-    await yieldToEventLoop();
+    if (fileNames.size % FILE_COUNT_PER_YIELD === 0) await yieldToEventLoop();
     throwIfCancelled({ signal });
   }
 
-  // A print call has a large fixed cost, so a chunk is printed at once and then split.
-  function writePdfs(section: DesignSection): Promise<void> {
-    return printSection(context, section, { signal }, async ({ certificates, pdfPages }) => {
-      for (const [index, certificate] of certificates.entries()) {
-        await writeFile(certificate, (uri) => writeSinglePagePdf(fileStore, pdfPages[index], uri));
-      }
-    });
+  async function splitChunk({ certificates, pdfPages }: PageChunk): Promise<void> {
+    for (const [index, certificate] of certificates.entries()) {
+      await writeFile(certificate, (uri) =>
+        writeSinglePagePdf(fileStore, pdfPages.slice(index, index + 1), uri),
+      );
+    }
+  }
+
+  async function writePdfs(section: DesignSection): Promise<void> {
+    const remainder = await drawSection(context, section, { signal }, splitChunk);
+    await printSection(context, remainder, { signal }, splitChunk);
   }
 
   async function writeImages(section: DesignSection): Promise<void> {

@@ -1,11 +1,31 @@
 import type { PDFPageLeaf } from '@cantoo/pdf-lib';
 import { AppError } from '../../domain/errors';
 import type { FileStore } from '../../platform/fileStore';
+import type { DrawnPage } from '../../rendering/pdf/drawPdfPage';
+import { createObjectWriter, encodeLatin1, formatReference } from '../../rendering/pdf/objectWriter';
+import { createNodeWriter, formatResources, type WriteNode } from '../../rendering/pdf/pdfNode';
 import { copyPages, type CopyTarget } from './copyPages';
-import { createObjectWriter, formatReference } from './objectWriter';
 
-/** Adds pages of one parsed document. `pageIndexes` holds the position of each in the output. */
-export type AddPages = (pages: PDFPageLeaf[], pageIndexes: number[]) => void;
+/** Pages of one drawer, or of one document from the print engine. */
+export type PdfPages = DrawnPage[] | PDFPageLeaf[];
+
+/** `pageIndexes` holds the position of each page in the output. */
+export type AddPages = (pages: PdfPages, pageIndexes: number[]) => void;
+
+function areDrawnPages(pages: PdfPages): pages is DrawnPage[] {
+  return pages.every((page) => 'operators' in page);
+}
+
+/** Returns the reference to the page. */
+function writeDrawnPage(
+  { width, height, operators, resources }: DrawnPage,
+  pageTreeNumber: number,
+  writeNode: WriteNode,
+): string {
+  const contents = writeNode(() => ({ entries: '', streamBytes: encodeLatin1(operators) }));
+  const references = `/Parent ${formatReference(pageTreeNumber)} /Contents ${contents} ${formatResources(resources, writeNode)}`;
+  return writeNode(() => ({ entries: `/Type /Page /MediaBox [0 0 ${width} ${height}] ${references}` }));
+}
 
 /**
  * Writes a PDF of the pages that `supplyPages` adds, and throws unless they are exactly `pageCount`.
@@ -22,11 +42,15 @@ export async function assemblePdf(
     const catalogNumber = writer.allocateNumber();
     const target: CopyTarget = { writer, pageTreeNumber: writer.allocateNumber(), images: [] };
     const pageReferences: string[] = [];
-    await supplyPages((pages, pageIndexes) =>
-      copyPages(pages, target).forEach((objectNumber, index) => {
-        pageReferences[pageIndexes[index]] = formatReference(objectNumber);
-      }),
-    );
+    const writeNode = createNodeWriter(writer);
+    await supplyPages((pages, pageIndexes) => {
+      const references = areDrawnPages(pages)
+        ? pages.map((page) => writeDrawnPage(page, target.pageTreeNumber, writeNode))
+        : copyPages(pages, target).map(formatReference);
+      references.forEach((reference, index) => {
+        pageReferences[pageIndexes[index]] = reference;
+      });
+    });
 
     const addedCount = pageReferences.filter(Boolean).length;
     if (addedCount !== pageCount) {
@@ -43,10 +67,7 @@ export async function assemblePdf(
   }
 }
 
-export function writeSinglePagePdf(
-  fileStore: FileStore,
-  page: PDFPageLeaf,
-  outputUri: string,
-): Promise<void> {
-  return assemblePdf(fileStore, { outputUri, pageCount: 1 }, (addPages) => addPages([page], [0]));
+/** `pages` holds one page. */
+export function writeSinglePagePdf(fileStore: FileStore, pages: PdfPages, outputUri: string): Promise<void> {
+  return assemblePdf(fileStore, { outputUri, pageCount: 1 }, (addPages) => addPages(pages, [0]));
 }

@@ -1,5 +1,5 @@
 import type { PDFObject, PDFPageLeaf, PDFRef, PDFStream } from '@cantoo/pdf-lib';
-import { formatReference, type ObjectWriter } from './objectWriter';
+import { formatReference, type ObjectWriter } from '../../rendering/pdf/objectWriter';
 import { loadPdfLib } from './pdfPages';
 
 export interface CopyTarget {

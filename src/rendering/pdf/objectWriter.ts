@@ -1,4 +1,4 @@
-import type { ChunkWriter } from '../../platform/fileStore';
+import { concatBytes } from '@noble/hashes/utils.js';
 
 /** Writes the numbered objects of a PDF file in any order. It keeps only their offsets in memory. */
 export interface ObjectWriter {
@@ -13,12 +13,14 @@ export interface ObjectWriter {
 const HEADER = '%PDF-1.7\n%\xE2\xE3\xCF\xD3\n';
 const FREE_LIST_ENTRY = '0000000000 65535 f \n';
 const OFFSET_DIGIT_COUNT = 10;
+/** Each write is a native call, so this many texts and streams are written together. */
+const PART_COUNT_PER_WRITE = 100;
 
 export function formatReference(objectNumber: number): string {
   return `${objectNumber} 0 R`;
 }
 
-function encodeLatin1(text: string): Uint8Array {
+export function encodeLatin1(text: string): Uint8Array {
   // The native encoder is much faster, and gives the same bytes for ASCII.
   const utf8Bytes = new TextEncoder().encode(text);
   return utf8Bytes.length === text.length
@@ -26,16 +28,22 @@ function encodeLatin1(text: string): Uint8Array {
     : Uint8Array.from(text, (character) => character.charCodeAt(0));
 }
 
-export function createObjectWriter(file: ChunkWriter): ObjectWriter {
+export function createObjectWriter(file: { writeBytes(bytes: Uint8Array): void }): ObjectWriter {
   // Object numbers start at 1, so the offset of an object is at its number minus 1.
   const offsets: number[] = [];
   let writtenByteCount = 0;
   // Most objects are a few bytes of text, so text is buffered until the next stream.
   let bufferedText = '';
+  const pendingParts: Uint8Array[] = [];
+
+  function flushParts(): void {
+    if (pendingParts.length > 0) file.writeBytes(concatBytes(...pendingParts.splice(0)));
+  }
 
   function writeBytes(bytes: Uint8Array): void {
-    file.writeBytes(bytes);
+    pendingParts.push(bytes);
     writtenByteCount += bytes.length;
+    if (pendingParts.length > PART_COUNT_PER_WRITE) flushParts();
   }
 
   function flushText(): void {
@@ -70,6 +78,7 @@ export function createObjectWriter(file: ChunkWriter): ObjectWriter {
       bufferedText += `trailer\n<</Size ${entryCount} /Root ${formatReference(catalogNumber)}>>\n`;
       bufferedText += `startxref\n${tableOffset}\n%%EOF\n`;
       flushText();
+      flushParts();
     },
   };
 }
