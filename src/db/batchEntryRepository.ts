@@ -1,12 +1,7 @@
 import { STATUSES_BY_FILTER, type BatchEntry, type EntryFilter } from '../domain/batchEntries';
 import { normalizeLine } from '../domain/recipientName';
 import { toSearchText } from '../domain/searchText';
-import type { Database, SqlValue } from './database';
-
-interface SqlFragment {
-  sql: string;
-  parameters: SqlValue[];
-}
+import type { Database, SqlFragment } from './database';
 
 const NO_LIMIT = -1;
 
@@ -17,14 +12,23 @@ const MATCHES_NAME = `EXISTS (
     AND instr(searchText, ?) BETWEEN 1 AND instr(searchText, char(10))
 )`;
 
+/** `lower` and LIKE fold the case of ASCII letters only, whereas a GLOB character class holds any letter. */
+function buildCaseInsensitiveGlob(text: string): string {
+  const pattern = text.replace(
+    /[\p{L}*?[]/gu,
+    (character) => `[${character.toLowerCase()}${character.toUpperCase()}]`,
+  );
+  return `*${pattern}*`;
+}
+
 function buildSearchCondition(query: string): SqlFragment {
   if (query === '') return { sql: 'TRUE', parameters: [] };
   // Without a digit, the "no" of "Noah" would match the prefix of every serial.
   const columns = /\d/.test(query) ? ['"group"', 'serial'] : ['"group"'];
-  const conditions = columns.map((column) => `instr(lower(certificates.${column}), lower(?))`);
+  const conditions = columns.map((column) => `certificates.${column} GLOB ?`);
   return {
     sql: [MATCHES_NAME, ...conditions].join(' OR '),
-    parameters: [toSearchText(query), ...columns.map(() => query)],
+    parameters: [toSearchText(query), ...columns.map(() => buildCaseInsensitiveGlob(query))],
   };
 }
 

@@ -1,5 +1,11 @@
 export type SqlValue = string | number | null;
 
+/** Part of a statement, with the values of its `?` parameters. */
+export interface SqlFragment {
+  sql: string;
+  parameters: SqlValue[];
+}
+
 /** One synchronous SQLite connection. Parameters are positional (`?`). */
 export interface SqlConnection {
   /** Runs one or more statements without parameters. */

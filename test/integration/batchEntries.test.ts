@@ -50,8 +50,23 @@ test.each([
   ['does not match the prefix of serials', 'no', ['Noah Becker']],
   ['does not match the batch title', 'spring', []],
   ['treats % as text', '%', []],
+  ['treats * as text', '*', []],
+  ['treats ? as text', '?', []],
+  ['treats brackets as text', '[0-9]', []],
 ])('a search %s', (_, query, expectedNames) => {
   expect(listNames('all', query)).toEqual(expectedNames);
+});
+
+test('a search ignores the letter case of a Cyrillic group', () => {
+  const database = createTestDatabase();
+  const { batch } = insertReadyBatch(database, [
+    buildRecipient({ group: '5Б' }),
+    buildRecipient({ group: '5Г' }),
+  ]);
+
+  expect(listBatchEntries(database, batch.id, { status: 'all', query: '5б' })).toMatchObject([
+    { group: '5Б' },
+  ]);
 });
 
 test('listBatchEntryIds combines the status and the search', () => {
