@@ -1,8 +1,9 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { listBatchEntries } from '../db/batchEntryRepository';
 import type { Database } from '../db/database';
 import type { BatchEntry, EntryFilter } from '../domain/batchEntries';
 import { useDatabaseQuery } from './useDatabaseQuery';
+import { usePageLimit } from './usePageLimit';
 
 const PAGE_SIZE = 60;
 
@@ -11,8 +12,7 @@ export function useBatchEntries(
   batchId: string,
   { status, query }: EntryFilter,
 ): { entries: BatchEntry[]; loadMoreEntries: () => void } {
-  const [loaded, setLoaded] = useState({ status, query, limit: PAGE_SIZE });
-  const limit = loaded.status === status && loaded.query === query ? loaded.limit : PAGE_SIZE;
+  const { limit, raiseLimit } = usePageLimit(PAGE_SIZE, `${status} ${query}`);
   const entries = useDatabaseQuery(
     useCallback(
       (database: Database) => listBatchEntries(database, batchId, { status, query }, { limit }),
@@ -20,9 +20,5 @@ export function useBatchEntries(
     ),
   );
 
-  function loadMoreEntries(): void {
-    if (entries.length === limit) setLoaded({ status, query, limit: 2 * limit });
-  }
-
-  return { entries, loadMoreEntries };
+  return { entries, loadMoreEntries: () => raiseLimit(entries.length) };
 }

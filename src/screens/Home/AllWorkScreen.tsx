@@ -3,6 +3,7 @@ import { ListLayout } from '../../components/layouts/ListLayout';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import type { Database } from '../../db/database';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { usePageLimit } from '../../hooks/usePageLimit';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/routes';
 import { listRecentBatches, listRecentWork } from '../../services/recentWork';
@@ -14,7 +15,7 @@ const PAGE_SIZE = 30;
 export function AllWorkScreen({ navigation }: ScreenProps<'AllWork'>): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<'all' | 'batches'>('all');
-  const [limit, setLimit] = useState(PAGE_SIZE);
+  const { limit, raiseLimit } = usePageLimit(PAGE_SIZE, filter);
   const summaries = useDatabaseQuery(
     useCallback(
       (database: Database) =>
@@ -22,11 +23,6 @@ export function AllWorkScreen({ navigation }: ScreenProps<'AllWork'>): ReactElem
       [filter, limit],
     ),
   );
-
-  // Each step reads the list from its start, so doubling keeps the total work linear.
-  function loadMoreWork(): void {
-    if (summaries.length === limit) setLimit(2 * limit);
-  }
 
   return (
     <ListLayout
@@ -46,7 +42,7 @@ export function AllWorkScreen({ navigation }: ScreenProps<'AllWork'>): ReactElem
         data: summaries,
         renderItem: ({ item }) => <WorkSummaryCard summary={item} />,
         contentContainerStyle: { gap: SPACING.md },
-        onEndReached: loadMoreWork,
+        onEndReached: () => raiseLimit(summaries.length),
         initialNumToRender: 7,
         windowSize: 5,
       }}

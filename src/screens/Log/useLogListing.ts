@@ -1,7 +1,8 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo } from 'react';
 import type { Database } from '../../db/database';
 import { getPresetRange, type DateRange } from '../../domain/dateRange';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { usePageLimit } from '../../hooks/usePageLimit';
 import { useToday } from '../../hooks/useToday';
 import { findLogListing, LOG_PAGE_SIZE, type LogListing } from '../../services/logListing';
 
@@ -24,9 +25,7 @@ export function useLogListing(period: LogPeriod, typedQuery: string): PagedLogLi
   }, [period, today]);
 
   const filterKey = JSON.stringify([range, query]);
-  const [paging, setPaging] = useState({ filterKey, limit: LOG_PAGE_SIZE });
-  const limit = paging.filterKey === filterKey ? paging.limit : LOG_PAGE_SIZE;
-  if (paging.filterKey !== filterKey) setPaging({ filterKey, limit });
+  const { limit, raiseLimit } = usePageLimit(LOG_PAGE_SIZE, filterKey);
   const listing = useDatabaseQuery(
     useCallback(
       (database: Database) => findLogListing(database, { range, query, limit }),
@@ -34,9 +33,5 @@ export function useLogListing(period: LogPeriod, typedQuery: string): PagedLogLi
     ),
   );
 
-  function loadMoreEntries(): void {
-    if (listing?.items.length === limit) setPaging({ filterKey, limit: 2 * limit });
-  }
-
-  return { listing, filterKey, loadMoreEntries };
+  return { listing, filterKey, loadMoreEntries: () => raiseLimit(listing?.items.length ?? 0) };
 }
