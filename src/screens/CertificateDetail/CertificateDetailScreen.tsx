@@ -1,6 +1,5 @@
 import { useCallback, type ReactElement } from 'react';
-import { ScrollLayout } from '../../components/layouts/ScrollLayout';
-import { EmptyView } from '../../components/states/EmptyView';
+import { DeletedRecordLayout } from '../../components/layouts/DeletedRecordLayout';
 import { findBatch } from '../../db/batchRepository';
 import { findCertificate } from '../../db/certificateRepository';
 import type { Database } from '../../db/database';
@@ -17,10 +16,7 @@ function findCertificateDetail(database: Database, certificateId: string): Certi
   return { certificate, batch, design: getDesign(database, certificate.designId) };
 }
 
-export function CertificateDetailScreen({
-  route,
-  navigation,
-}: ScreenProps<'CertificateDetail'>): ReactElement {
+export function CertificateDetailScreen({ route }: ScreenProps<'CertificateDetail'>): ReactElement {
   const { certificateId, outcome } = route.params;
   const { t } = useTranslation();
   const detail = useDatabaseQuery(
@@ -29,13 +25,10 @@ export function CertificateDetailScreen({
 
   if (detail) return <CertificateDetailContent key={certificateId} {...detail} outcome={outcome} />;
   return (
-    <ScrollLayout title={t('certificate.title')}>
-      <EmptyView
-        icon="trash-outline"
-        title={t('certificate.deleted')}
-        message={t('certificate.deletedMessage')}
-        actions={[{ label: t('certificate.goBack'), onPress: navigation.goBack }]}
-      />
-    </ScrollLayout>
+    <DeletedRecordLayout
+      title={t('certificate.title')}
+      heading={t('certificate.deleted')}
+      message={t('certificate.deletedMessage')}
+    />
   );
 }

@@ -1,11 +1,10 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { ScrollLayout } from '../../components/layouts/ScrollLayout';
-import { EmptyView } from '../../components/states/EmptyView';
+import { DeletedRecordLayout } from '../../components/layouts/DeletedRecordLayout';
 import type { EditorParams } from '../../domain/editorDraft';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useDefaultPaper } from '../../hooks/useSettings';
 import { useTranslation } from '../../hooks/useTranslation';
-import { useStackNavigation, type ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/routes';
 import type { Clock } from '../../platform/clock';
 import { openEditorSession, type EditorSession } from '../../services/editorSession';
 import { createEditorStore } from '../../stores/editorStore';
@@ -38,7 +37,6 @@ function PreviewedWorkspace(): ReactElement {
 
 function SessionEditor({ params }: { params: EditorParams }): ReactElement {
   const { t, language } = useTranslation();
-  const navigation = useStackNavigation();
   const { database, clock } = useServiceContext();
   const paper = useDefaultPaper();
   const [editor] = useState(() => {
@@ -47,15 +45,7 @@ function SessionEditor({ params }: { params: EditorParams }): ReactElement {
   });
 
   if (!editor) {
-    return (
-      <ScrollLayout title={t('editor.draft')}>
-        <EmptyView
-          icon="trash-outline"
-          title={t('editor.missing')}
-          actions={[{ label: t('common.done'), onPress: navigation.goBack }]}
-        />
-      </ScrollLayout>
-    );
+    return <DeletedRecordLayout title={t('editor.draft')} heading={t('editor.missing')} />;
   }
   return (
     <EditorContext value={editor}>

@@ -4,10 +4,10 @@ import { getTemplateSampleValues } from '../../catalog';
 import { AppText } from '../../components/AppText';
 import type { ButtonProps } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { DeletedRecordLayout } from '../../components/layouts/DeletedRecordLayout';
 import { ScrollLayout } from '../../components/layouts/ScrollLayout';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
-import { EmptyView } from '../../components/states/EmptyView';
 import { StatusBadge } from '../../components/StatusBadge';
 import { ZoomablePreview } from '../../components/ZoomablePreview';
 import type { Database } from '../../db/database';
@@ -104,7 +104,7 @@ function TemplateDetails({
   );
 }
 
-export function TemplatePreviewScreen({ route, navigation }: ScreenProps<'TemplatePreview'>): ReactElement {
+export function TemplatePreviewScreen({ route }: ScreenProps<'TemplatePreview'>): ReactElement {
   const { templateId, purpose } = route.params;
   const { t, language } = useTranslation();
   const paper = useDefaultPaper();
@@ -115,15 +115,7 @@ export function TemplatePreviewScreen({ route, navigation }: ScreenProps<'Templa
     ),
   );
   if (listing) return <TemplateDetails listing={listing} purpose={purpose} />;
-  return (
-    <ScrollLayout title={t('tabs.templates')}>
-      <EmptyView
-        icon="trash-outline"
-        title={t('templates.deleted')}
-        actions={[{ label: t('common.done'), onPress: navigation.goBack }]}
-      />
-    </ScrollLayout>
-  );
+  return <DeletedRecordLayout title={t('tabs.templates')} heading={t('templates.deleted')} />;
 }
 
 const styles = StyleSheet.create({
