@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { MenuButton, type MenuItem } from '../../components/sheets/MenuSheet';
 import { PromptSheet } from '../../components/sheets/PromptSheet';
-import { useConfirmation } from '../../components/sheets/useConfirmation';
+import { useDiscardConfirmation } from '../../components/sheets/useDiscardConfirmation';
 import { showToast } from '../../components/ToastHost';
 import { MAX_TEMPLATE_NAME_LENGTH } from '../../domain/limits';
 import { getActualValues } from '../../editing/preview';
@@ -22,7 +22,7 @@ export function EditorActionButtons({ onDiscard }: { onDiscard: () => void }): R
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { database, clock } = useServiceContext();
-  const requestConfirmation = useConfirmation();
+  const confirmDiscard = useDiscardConfirmation();
   const { session } = useEditor();
   const { past, present, future } = useEditorState((state) => state.history);
   const hasChanges = useEditorState((state) => state.hasChanges);
@@ -46,15 +46,8 @@ export function EditorActionButtons({ onDiscard }: { onDiscard: () => void }): R
     });
   }
 
-  async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('common.discardTitle'),
-      message: t('editor.leave.discardMessage'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-      isDestructive: true,
-    });
-    if (isConfirmed) onDiscard();
+  async function discardChanges(): Promise<void> {
+    if (await confirmDiscard(t('editor.leave.discardMessage'))) onDiscard();
   }
 
   const items: MenuItem[] = [
@@ -69,7 +62,7 @@ export function EditorActionButtons({ onDiscard }: { onDiscard: () => void }): R
       icon: 'trash-outline',
       title: t('editor.leave.discard'),
       isDestructive: true,
-      onPress: confirmDiscard,
+      onPress: discardChanges,
     });
   }
 

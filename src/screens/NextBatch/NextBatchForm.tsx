@@ -8,12 +8,10 @@ import { TextField } from '../../components/TextField';
 import type { BatchListing } from '../../db/workRepository';
 import { MAX_LINE_LENGTH } from '../../domain/limits';
 import { suggestNextBatchTitle } from '../../domain/nextBatchTitle';
-import { isProActive } from '../../domain/pro';
 import { normalizeLine } from '../../domain/recipientName';
 import type { Action } from '../../hooks/useAction';
 import { useBatchCounts } from '../../hooks/useBatchCounts';
-import { useServiceContext } from '../../hooks/useServiceContext';
-import { useSettings } from '../../hooks/useSettings';
+import { useProStatus } from '../../hooks/useProStatus';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { NextBatchRequest } from '../../services/nextBatch';
 import { SourceRow } from './SourceRow';
@@ -27,7 +25,7 @@ interface NextBatchFormProps {
 
 export function NextBatchForm({ source, creation, onChangeSource }: NextBatchFormProps): ReactElement {
   const { t } = useTranslation();
-  const hasPro = isProActive(useSettings(), useServiceContext().clock.getTime());
+  const hasPro = useProStatus() === 'active';
   const { recipientCount } = useBatchCounts(source.id);
   const [typedTitle, setTypedTitle] = useState<string | null>(null);
   const [isListCopied, setIsListCopied] = useState(false);
