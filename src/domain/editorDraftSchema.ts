@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { designSchema } from './designSchema';
 import type { EditorDraft } from './editorDraft';
+import { batchValuesSchema, extraValuesSchema } from './recordSchemas';
 
 const targetSchema = z.discriminatedUnion('mode', [
   z.object({ mode: z.enum(['newCertificate', 'newBatch', 'editTemplate']), templateId: z.string() }),
@@ -14,12 +15,5 @@ export const editorDraftSchema = z.object({
   title: z.string(),
   updatedAt: z.iso.datetime(),
   design: designSchema,
-  values: z.object({
-    name: z.string(),
-    group: z.string(),
-    organization: z.string(),
-    date: z.iso.date(),
-    signerName: z.string(),
-    extra: z.record(z.string(), z.string()),
-  }),
+  values: batchValuesSchema.extend({ name: z.string(), extra: extraValuesSchema }),
 }) satisfies z.ZodType<EditorDraft>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { COLUMN_ROLES } from '../domain/records';
+import { fieldMapSchema } from '../domain/recordSchemas';
 import { DELIMITERS, ROSTER_ORIGINS, type DraftRoster } from './types';
 
 const cellsSchema = z.array(z.string());
@@ -23,10 +23,6 @@ export const draftRosterSchema: z.ZodType<DraftRoster> = z.object({
   ]),
   sheetName: z.string().nullable(),
   delimiter: z.enum(DELIMITERS).nullable(),
-  mapping: z.object({
-    headerRowNumber: rowNumberSchema.nullable(),
-    columns: z.array(z.object({ header: z.string(), role: z.enum(COLUMN_ROLES) })),
-    isLastNameFirst: z.boolean(),
-  }),
+  mapping: fieldMapSchema.extend({ headerRowNumber: rowNumberSchema.nullable() }),
   fixes: z.record(z.string(), cellsSchema),
 });

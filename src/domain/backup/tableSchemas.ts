@@ -4,13 +4,8 @@ import { draftRosterSchema } from '../../roster/draftRosterSchema';
 import { ASSET_KINDS } from '../assets';
 import { assetArtworkSchema, designSchema } from '../designSchema';
 import { editorDraftSchema } from '../editorDraftSchema';
-import {
-  BATCH_STATUSES,
-  CERTIFICATE_STATUSES,
-  COLUMN_ROLES,
-  type BatchValues,
-  type FieldMap,
-} from '../records';
+import { BATCH_STATUSES, CERTIFICATE_STATUSES } from '../records';
+import { batchValuesSchema, extraValuesSchema, fieldMapSchema } from '../recordSchemas';
 
 /** Boxes are computed, not typed in. One far outside the page is harmless, and must not prevent a backup. */
 function isBoxRangeIssue({ code, path }: z.core.$ZodIssue): boolean {
@@ -32,19 +27,7 @@ const idSchema = z.string().min(1);
 const flagSchema = z.literal([0, 1]);
 const timestampSchema = z.iso.datetime();
 const designTextSchema = createJsonTextSchema(designSchema);
-const extraTextSchema = createJsonTextSchema(z.record(z.string(), z.string()));
-
-const batchValuesSchema = z.object({
-  group: z.string(),
-  organization: z.string(),
-  date: z.iso.date(),
-  signerName: z.string(),
-}) satisfies z.ZodType<BatchValues>;
-
-const fieldMapSchema = z.object({
-  columns: z.array(z.object({ header: z.string(), role: z.enum(COLUMN_ROLES) })),
-  isLastNameFirst: z.boolean(),
-}) satisfies z.ZodType<FieldMap>;
+const extraTextSchema = createJsonTextSchema(extraValuesSchema);
 
 /** Every table but `settings`, which is in the manifest. Each follows the tables that it references. */
 export const BACKUP_TABLE_NAMES = [
