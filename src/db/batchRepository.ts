@@ -2,7 +2,7 @@ import type { Batch } from '../domain/records';
 import type { Database } from './database';
 import { insertRow, updateRow } from './rows';
 
-export type BatchRow = Omit<Batch, 'sharedValues' | 'fieldMap'> & {
+type BatchRow = Omit<Batch, 'sharedValues' | 'fieldMap'> & {
   sharedValues: string;
   fieldMap: string | null;
 };
@@ -23,7 +23,7 @@ function toRow(batch: Batch): BatchRow {
   };
 }
 
-export function toBatch(row: BatchRow): Batch {
+function toBatch(row: BatchRow): Batch {
   return {
     ...row,
     sharedValues: JSON.parse(row.sharedValues),

@@ -2,9 +2,9 @@ import type { Recipient, RecipientFields } from '../domain/records';
 import type { Database } from './database';
 import { insertRow, updateRow } from './rows';
 
-export type RecipientRow = Omit<Recipient, 'extra'> & { extra: string };
+type RecipientRow = Omit<Recipient, 'extra'> & { extra: string };
 
-export function toRecipient(row: RecipientRow): Recipient {
+function toRecipient(row: RecipientRow): Recipient {
   return { ...row, extra: JSON.parse(row.extra) };
 }
 

@@ -23,7 +23,7 @@ import { MAX_BODY_LENGTH, MAX_FONT_SIZE, MAX_LINE_LENGTH, MAX_MASK_COUNT } from 
 
 const MAX_IMAGE_EDGE_LENGTH = 8000;
 
-export const colorSchema = z.string().regex(/^#[0-9A-Fa-f]{6}$/);
+const colorSchema = z.string().regex(/^#[0-9A-Fa-f]{6}$/);
 
 export const imagePathSchema = z.string().regex(/^images\/[a-z0-9-]{1,64}\.(png|jpg)$/);
 

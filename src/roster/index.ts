@@ -8,4 +8,4 @@ export { buildRosterTable, readRosterContent, readRosterTable } from './readRost
 export { assertRosterSize } from './rosterSize';
 export { applyRowFixes, buildFixedRow, buildNoPhoneFixes, buildRemovalFixes } from './rowFixes';
 export * from './types';
-export { getRowName, validateRoster, validateRow } from './validateRoster';
+export { validateRoster, validateRow } from './validateRoster';

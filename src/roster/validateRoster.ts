@@ -14,7 +14,7 @@ function getRoleText(cells: string[], { columns }: FieldMap, role: ColumnRole): 
 }
 
 /** Returns the name in `cells`, joined from its parts if it has no column of its own. */
-export function getRowName(cells: string[], fieldMap: FieldMap): string {
+function getRowName(cells: string[], fieldMap: FieldMap): string {
   const name = getRoleText(cells, fieldMap, 'name');
   if (name !== '') return name;
   const firstName = getRoleText(cells, fieldMap, 'firstName');

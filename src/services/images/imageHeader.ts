@@ -13,7 +13,7 @@ const PIXELS_PER_MEGAPIXEL = 1_000_000;
 const MAX_HEADER_LENGTH = 8 * BYTES_PER_MEGABYTE;
 
 /** Identifies an image without decoding it. Throws `imageUnreadable` or `imageTooLarge`. */
-export function parseImageHeader(bytes: Uint8Array): ImageHeader {
+function parseImageHeader(bytes: Uint8Array): ImageHeader {
   const header = imageDimensionsFromData(bytes);
   if (!header || header.width < 1 || header.height < 1) {
     throw new AppError(
