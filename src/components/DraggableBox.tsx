@@ -9,10 +9,9 @@ import {
   resizeFromCorner,
   snapBox,
   type Corner,
-  type Offset,
   type ResizeLimits,
 } from '../domain/boxEditing';
-import type { Size } from '../domain/geometry';
+import type { Point, Size } from '../domain/geometry';
 import { useBoxDrag, type BoxDrag, type BoxDragOptions } from '../hooks/useBoxDrag';
 import { useServiceContext } from '../hooks/useServiceContext';
 import { createThemedStyles, RADII, SIZES } from '../theme';
@@ -22,7 +21,7 @@ interface DraggableBoxProps extends BoxDragOptions, Partial<ResizeLimits> {
   /** Lets every touch through to the views below. */
   isDisabled?: boolean;
   /** Points that attract the centre of the box, in fractions of the container. Each shows its guides. */
-  snapTargets?: Offset[];
+  snapTargets?: Point[];
   /** Fills the box and follows it. */
   children?: ReactNode;
 }

@@ -1,13 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  DEFAULT_MIN_BOX_SIZE,
-  moveBox,
-  resizeFromCenter,
-  type Offset,
-  type ResizeLimits,
-} from '../domain/boxEditing';
-import type { RelativeBox } from '../domain/geometry';
+import { DEFAULT_MIN_BOX_SIZE, moveBox, resizeFromCenter, type ResizeLimits } from '../domain/boxEditing';
+import type { Point, RelativeBox } from '../domain/geometry';
 import { useTranslation } from '../hooks/useTranslation';
 import { SPACING } from '../theme';
 import { AppText } from './AppText';
@@ -40,7 +34,7 @@ export function NudgePad({
   const { t } = useTranslation();
   const formatFraction = (fraction: number): string =>
     t('common.percent', { percent: Math.round(100 * fraction) });
-  const resizeBox = (growth: Offset): void =>
+  const resizeBox = (growth: Point): void =>
     onChange(resizeFromCenter(box, growth, { minSize, isAspectLocked }));
   const heightPerWidth = isAspectLocked ? box.height / box.width : 0;
 

@@ -1,12 +1,7 @@
 // Every length here is a fraction of the container. The functions are worklets, because gestures call them
 // on the UI thread, and a worklet must be declared before the worklets that call it.
 import { clamp } from './clamp';
-import type { RelativeBox, Size } from './geometry';
-
-export interface Offset {
-  x: number;
-  y: number;
-}
+import type { Point, RelativeBox, Size } from './geometry';
 
 /** The direction from the centre of a box to one of its corners. */
 export interface Corner {
@@ -22,7 +17,7 @@ export interface ResizeLimits {
 export const DEFAULT_MIN_BOX_SIZE: Size = { width: 0.04, height: 0.015 };
 
 /** Moves `box` without letting it leave the container. */
-export function moveBox(box: RelativeBox, offset: Offset): RelativeBox {
+export function moveBox(box: RelativeBox, offset: Point): RelativeBox {
   'worklet';
   return {
     x: clamp(box.x + offset.x, 0, 1 - box.width),
@@ -33,7 +28,7 @@ export function moveBox(box: RelativeBox, offset: Offset): RelativeBox {
 }
 
 /** On each axis, puts the centre of `box` on the first of `targets` that is within `tolerance`. */
-export function snapBox(box: RelativeBox, targets: Offset[], tolerance: Offset): RelativeBox {
+export function snapBox(box: RelativeBox, targets: Point[], tolerance: Point): RelativeBox {
   'worklet';
   const centerX = box.x + box.width / 2;
   const centerY = box.y + box.height / 2;
@@ -42,12 +37,7 @@ export function snapBox(box: RelativeBox, targets: Offset[], tolerance: Offset):
   return moveBox(box, { x: targetX - centerX, y: targetY - centerY });
 }
 
-function growSize(
-  size: Size,
-  growth: Offset,
-  maxSize: Size,
-  { minSize, isAspectLocked }: ResizeLimits,
-): Size {
+function growSize(size: Size, growth: Point, maxSize: Size, { minSize, isAspectLocked }: ResizeLimits): Size {
   'worklet';
   if (!isAspectLocked) {
     return {
@@ -67,7 +57,7 @@ function growSize(
 export function resizeFromCorner(
   box: RelativeBox,
   corner: Corner,
-  offset: Offset,
+  offset: Point,
   limits: ResizeLimits,
 ): RelativeBox {
   'worklet';
@@ -89,7 +79,7 @@ export function resizeFromCorner(
 }
 
 /** Adds `growth` to the size of `box`. The centre stays, unless the box would leave the container. */
-export function resizeFromCenter(box: RelativeBox, growth: Offset, limits: ResizeLimits): RelativeBox {
+export function resizeFromCenter(box: RelativeBox, growth: Point, limits: ResizeLimits): RelativeBox {
   const { width, height } = growSize(box, growth, { width: 1, height: 1 }, limits);
   return moveBox({ ...box, width, height }, { x: (box.width - width) / 2, y: (box.height - height) / 2 });
 }

@@ -1,15 +1,17 @@
 import type { Orientation, Paper } from './designOptions';
 
+export interface Point {
+  x: number;
+  y: number;
+}
+
 export interface Size {
   width: number;
   height: number;
 }
 
 /** A rectangle in points, measured from the top left corner of the page. */
-export interface Box extends Size {
-  x: number;
-  y: number;
-}
+export interface Box extends Point, Size {}
 
 /** A rectangle in fractions (0 to 1) of its container, so that it survives a change of paper size. */
 export type RelativeBox = Box;

@@ -1,9 +1,8 @@
 import { ASSET_KINDS, type AssetKind } from '../domain/assets';
-import type { Offset } from '../domain/boxEditing';
 import type { CertificateDesign } from '../domain/design';
 import { FIELD_IDS, WORDING_FIELD_IDS, type FieldId, type WordingFieldId } from '../domain/designOptions';
 import type { EditorTarget } from '../domain/editorDraft';
-import type { Box } from '../domain/geometry';
+import type { Box, Point } from '../domain/geometry';
 import type { CertificateScene } from '../rendering/scene';
 
 /** Anything on the page that can be selected. */
@@ -44,7 +43,7 @@ export function findElementBox(
   return design.slots[elementId].asset ? scene.slotBoxes[elementId] : undefined;
 }
 
-function getDistanceToBox({ x, y }: Offset, box: Box): number {
+function getDistanceToBox({ x, y }: Point, box: Box): number {
   return Math.hypot(
     Math.max(box.x - x, 0, x - box.x - box.width),
     Math.max(box.y - y, 0, y - box.y - box.height),
@@ -55,7 +54,7 @@ function getDistanceToBox({ x, y }: Offset, box: Box): number {
 export function findNearestElement(
   scene: CertificateScene,
   design: CertificateDesign,
-  point: Offset,
+  point: Point,
   maxDistance: number,
 ): ElementId | null {
   let nearestId: ElementId | null = null;

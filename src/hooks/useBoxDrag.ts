@@ -2,8 +2,7 @@ import { useEffect } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Offset } from '../domain/boxEditing';
-import type { RelativeBox, Size } from '../domain/geometry';
+import type { Point, RelativeBox, Size } from '../domain/geometry';
 
 export interface BoxDragOptions {
   box: RelativeBox;
@@ -16,7 +15,7 @@ export interface BoxDragOptions {
 }
 
 /** A worklet that returns the box after a drag by `offset`, in fractions of the container. */
-type BoxTransform = (startBox: RelativeBox, offset: Offset) => RelativeBox;
+type BoxTransform = (startBox: RelativeBox, offset: Point) => RelativeBox;
 
 export interface BoxDrag {
   liveBox: SharedValue<RelativeBox>;

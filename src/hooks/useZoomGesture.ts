@@ -3,9 +3,8 @@ import { PixelRatio, type ViewStyle } from 'react-native';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming, type AnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Offset } from '../domain/boxEditing';
 import { clamp } from '../domain/clamp';
-import type { Size } from '../domain/geometry';
+import type { Point, Size } from '../domain/geometry';
 
 export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 4;
@@ -27,7 +26,7 @@ interface ZoomGesture {
   layoutScale: number;
   changeZoom: (zoom: number) => void;
   /** `point` is in fractions of the content. */
-  centerOnPoint: (point: Offset, zoom: number) => void;
+  centerOnPoint: (point: Point, zoom: number) => void;
 }
 
 /** Keeps the content point under (`focalX`, `focalY`) in place. Both are measured from the viewport centre. */
@@ -66,7 +65,7 @@ export function useZoomGesture(content: Size, viewport: Size): ZoomGesture {
     animateTransform(zoomAroundPoint(transform.get(), zoom, focalX, focalY));
   }
 
-  function centerOnPoint({ x, y }: Offset, zoom: number): void {
+  function centerOnPoint({ x, y }: Point, zoom: number): void {
     animateTransform({ zoom, x: (0.5 - x) * content.width * zoom, y: (0.5 - y) * content.height * zoom });
   }
 

@@ -1,7 +1,7 @@
 import { getStroke, type StrokeOptions } from 'perfect-freehand';
 import type { InkArtwork } from '../../domain/assets';
-import type { Box, Size } from '../../domain/geometry';
-import { formatPoints, repeatPath, type Point } from '../geometry';
+import type { Box, Point, Size } from '../../domain/geometry';
+import { formatPoints, repeatPath } from '../geometry';
 
 /** The positions of a finger from touch to lift, on the ink canvas. */
 export type Stroke = Point[];

@@ -1,6 +1,5 @@
 // A seal is drawn on a square canvas of its own, and scaled into its slot afterwards.
-import type { Box } from '../../domain/geometry';
-import type { Point } from '../geometry';
+import type { Box, Point } from '../../domain/geometry';
 import type { TextLine } from '../scene';
 import type { Shape } from '../shapes';
 

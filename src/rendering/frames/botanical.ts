@@ -1,4 +1,4 @@
-import type { Box, Size } from '../../domain/geometry';
+import type { Box, Point, Size } from '../../domain/geometry';
 import {
   buildBeadRingPath,
   buildBorderPath,
@@ -13,7 +13,6 @@ import {
   isLandscape,
   mirrorDiagonally,
   repeatPath,
-  type Point,
   type Stem,
 } from '../geometry';
 import type { Ornament } from '../ornaments';

@@ -1,4 +1,4 @@
-import type { Box, Size } from '../../domain/geometry';
+import type { Box, Point, Size } from '../../domain/geometry';
 import {
   buildBandPath,
   buildBorderPath,
@@ -11,7 +11,6 @@ import {
   mirrorVertically,
   repeatOnEdges,
   repeatPath,
-  type Point,
 } from '../geometry';
 import type { Ornament } from '../ornaments';
 import type { Frame } from './frame';

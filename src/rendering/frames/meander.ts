@@ -1,4 +1,4 @@
-import type { Box, Size } from '../../domain/geometry';
+import type { Box, Point, Size } from '../../domain/geometry';
 import {
   buildBandPath,
   buildBorderPath,
@@ -12,7 +12,6 @@ import {
   repeatOnEdges,
   repeatPath,
   transformPath,
-  type Point,
 } from '../geometry';
 import type { Ornament } from '../ornaments';
 import type { Frame } from './frame';

@@ -1,5 +1,4 @@
-import type { Box, Size } from '../../domain/geometry';
-import type { Point } from './path';
+import type { Box, Point, Size } from '../../domain/geometry';
 
 export function insetPage({ width, height }: Size, insetX: number, insetY: number = insetX): Box {
   return { x: insetX, y: insetY, width: width - 2 * insetX, height: height - 2 * insetY };

@@ -1,4 +1,5 @@
-import { formatPoint, formatPoints, getPolarPoint, repeatPath, type Point } from './path';
+import type { Point } from '../../domain/geometry';
+import { formatPoint, formatPoints, getPolarPoint, repeatPath } from './path';
 import { buildPolygonPath } from './primitives';
 import { mirrorHorizontally } from './symmetry';
 

@@ -1,5 +1,5 @@
+import type { Point } from '../../domain/geometry';
 import type { Matrix } from '../shapes';
-import type { Point } from './path';
 
 export const ORIGIN: Point = { x: 0, y: 0 };
 

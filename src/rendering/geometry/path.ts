@@ -1,9 +1,5 @@
+import type { Point } from '../../domain/geometry';
 import type { Matrix } from '../shapes';
-
-export interface Point {
-  x: number;
-  y: number;
-}
 
 const COORDINATE_PAIR = /(-?[\d.]+) (-?[\d.]+)/g;
 const UNSUPPORTED_CHARACTER = /[^MLQCZ\d. -]/;

@@ -1,6 +1,6 @@
-import type { Box, Size } from '../../domain/geometry';
+import type { Box, Point, Size } from '../../domain/geometry';
 import { insetPage } from './boxes';
-import { formatPoint, formatPoints, getPolarPoint, repeatPath, type Point } from './path';
+import { formatPoint, formatPoints, getPolarPoint, repeatPath } from './path';
 
 /** The control point distance, per unit of radius, of a cubic curve that approximates a quarter circle. */
 const QUARTER_CIRCLE_HANDLE = 0.5523;

@@ -1,4 +1,5 @@
-import { formatPoints, getPolarPoint, repeatPath, type Point } from './path';
+import type { Point } from '../../domain/geometry';
+import { formatPoints, getPolarPoint, repeatPath } from './path';
 
 export interface RosetteOptions {
   innerRadius: number;

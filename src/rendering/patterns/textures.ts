@@ -1,13 +1,6 @@
 // Textures repeat over the whole page. They are paths, because Android rounds SVG pattern tiles to whole pixels.
-import type { Size } from '../../domain/geometry';
-import {
-  buildLinePath,
-  buildStarPath,
-  formatPoint,
-  mirrorHorizontally,
-  repeatPath,
-  type Point,
-} from '../geometry';
+import type { Point, Size } from '../../domain/geometry';
+import { buildLinePath, buildStarPath, formatPoint, mirrorHorizontally, repeatPath } from '../geometry';
 import type { Ornament } from '../ornaments';
 
 /** Repeats a tile on a grid that is centred horizontally. Odd rows are offset by half of `spacing`. */

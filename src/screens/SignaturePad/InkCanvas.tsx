@@ -5,9 +5,9 @@ import Svg, { Path } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { PaperCard } from '../../components/assets/PaperCard';
 import { clamp } from '../../domain/clamp';
+import type { Point } from '../../domain/geometry';
 import { useTranslation } from '../../hooks/useTranslation';
 import { buildStrokePath, INK_CANVAS_SIZE, type Stroke } from '../../rendering/artwork/ink';
-import type { Point } from '../../rendering/geometry';
 import { COMPACT_FONT_SCALE, LIGHT_COLORS, SPACING } from '../../theme';
 
 interface InkCanvasProps {

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import type { AssetArtwork, SealArtwork } from '../../../src/domain/assets';
+import type { Point } from '../../../src/domain/geometry';
 import { layoutArtwork } from '../../../src/rendering/artwork/layoutArtwork';
-import { getBoxCenter, type Point } from '../../../src/rendering/geometry';
+import { getBoxCenter } from '../../../src/rendering/geometry';
 import type { TextLine } from '../../../src/rendering/scene';
 import { measureText } from '../../../src/rendering/text/measureText';
 import { buildImageArtwork, buildSeal } from '../../support/assetFactories';

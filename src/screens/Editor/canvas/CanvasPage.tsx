@@ -3,8 +3,7 @@ import { Keyboard, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { DraggableBox } from '../../../components/DraggableBox';
 import { ScenePreview } from '../../../components/ScenePreview';
-import type { Offset } from '../../../domain/boxEditing';
-import { toRelativeBox, type RelativeBox } from '../../../domain/geometry';
+import { toRelativeBox, type Point, type RelativeBox } from '../../../domain/geometry';
 import { setMovedBox } from '../../../editing/elementEdits';
 import { findElementBox, findNearestElement, isAssetKind, type ElementId } from '../../../editing/elements';
 import { useTranslation } from '../../../hooks/useTranslation';
@@ -15,10 +14,10 @@ import { createThemedStyles, RADII, SIZES } from '../../../theme';
 import { useDesign, useEditorActions, useEditorState, usePreview } from '../editorContext';
 import { usePreviewBuilder } from '../hooks/usePreviewBuilder';
 
-const PAGE_CENTER: Offset = { x: 0.5, y: 0.5 };
+const PAGE_CENTER: Point = { x: 0.5, y: 0.5 };
 
 /** An asset also snaps back into the slot that the composition gives it. */
-function useSnapTargets(elementId: ElementId | null): Offset[] {
+function useSnapTargets(elementId: ElementId | null): Point[] {
   const design = useDesign();
   const { values } = usePreview();
   return useMemo(() => {
