@@ -1,6 +1,6 @@
 import { STATUSES_BY_FILTER, type BatchEntry, type EntryFilter } from '../domain/batchEntries';
-import { normalizeLine } from '../domain/recipientName';
 import { toSearchText } from '../domain/searchText';
+import { normalizeLine } from '../domain/text';
 import type { Database, SqlFragment } from './database';
 
 const NO_LIMIT = -1;

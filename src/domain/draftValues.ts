@@ -1,8 +1,9 @@
 import type { DraftValues } from './design';
 import { AppError } from './errors';
 import { MAX_NAME_LENGTH } from './limits';
-import { findNameProblem, normalizeLine } from './recipientName';
+import { findNameProblem } from './recipientName';
 import type { BatchValues, RecipientFields } from './records';
+import { normalizeLine } from './text';
 
 /** Returns `values` as they are stored. Throws `nameEmpty` or `nameTooLong`. */
 export function parseDraftValues(values: DraftValues): DraftValues {

@@ -16,3 +16,8 @@ export function parsePhone(text: string): string | null {
   if (TEXT_BETWEEN_DIGITS.test(asciiText) || asciiText.includes('@')) return null;
   return /^\D*\+/.test(asciiText) ? `+${digits}` : digits;
 }
+
+/** Returns `phone` with a left-to-right mark, which keeps its "+" and digit groups in order in an RTL layout. */
+export function formatPhone(phone: string): string {
+  return `\u200e${phone}`;
+}

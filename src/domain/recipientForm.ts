@@ -1,6 +1,7 @@
 import { parsePhone } from './phone';
-import { findNameProblem, normalizeLine, type NameProblem } from './recipientName';
+import { findNameProblem, type NameProblem } from './recipientName';
 import type { RecipientFields } from './records';
+import { normalizeLine } from './text';
 
 /** The fields of a recipient as they are typed. */
 export interface RecipientTexts {

@@ -1,7 +1,7 @@
 import type { CertificateDesign, FieldValues } from '../domain/design';
 import type { FieldId, ValueFieldId } from '../domain/designOptions';
 import { fillPlaceholders, indexPlaceholderValues, type PlaceholderValues } from '../domain/placeholders';
-import { normalizeLine } from '../domain/recipientName';
+import { normalizeLine } from '../domain/text';
 import { formatCertificateDate } from '../i18n/dates';
 
 function getValueTexts(design: CertificateDesign, values: FieldValues): Record<ValueFieldId, string> {

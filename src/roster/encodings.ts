@@ -29,7 +29,6 @@ export interface EncodingPreview {
   text: string;
 }
 
-export const REPLACEMENT_CHARACTER = '\ufffd';
 /** The replacement character of a decoder, or a control character other than whitespace. */
 export const UNPRINTABLE_CHARACTER = /[\ufffd\u0000-\u0008\u000e-\u001f\u007f-\u009f]/;
 

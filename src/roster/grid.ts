@@ -1,5 +1,5 @@
 import { AppError } from '../domain/errors';
-import { trimPadding } from '../domain/recipientName';
+import { trimPadding } from '../domain/text';
 import { loadSheetJs } from './sheetJs';
 import type { RosterGrid, RosterRow } from './types';
 

@@ -1,5 +1,5 @@
-import { normalizeLine } from '../domain/recipientName';
 import type { FieldMap } from '../domain/records';
+import { normalizeLine } from '../domain/text';
 import { sampleColumn } from './columnContent';
 import { isNameRole, setColumnRole } from './columnRoles';
 import { listDataRows } from './grid';

@@ -1,5 +1,6 @@
 import { AppError } from '../domain/errors';
-import { decodeText, REPLACEMENT_CHARACTER } from './encodings';
+import { REPLACEMENT_CHARACTER } from '../domain/text';
+import { decodeText } from './encodings';
 import { listDataRows } from './grid';
 import { findHeaderRowNumber } from './headerRow';
 import { inflateWorkbook } from './inflateWorkbook';

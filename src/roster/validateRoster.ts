@@ -1,6 +1,7 @@
 import { parsePhone } from '../domain/phone';
-import { findNameProblem, normalizeLine } from '../domain/recipientName';
+import { findNameProblem } from '../domain/recipientName';
 import type { ColumnRole, FieldMap, RecipientFields } from '../domain/records';
+import { normalizeLine } from '../domain/text';
 import { listDataRows } from './grid';
 import { findDamage, findShiftedRows } from './rowProblems';
 import type { RosterMapping, RosterRow, RosterTable, RosterValidation, RowProblem } from './types';

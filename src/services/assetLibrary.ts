@@ -4,7 +4,7 @@ import { listCustomTemplates, updateCustomTemplate } from '../db/templateReposit
 import { MAX_SEAL_LINE_LENGTH, type Asset, type SealArtwork } from '../domain/assets';
 import { AppError } from '../domain/errors';
 import { generateId } from '../domain/ids';
-import { normalizeLine } from '../domain/recipientName';
+import { normalizeLine } from '../domain/text';
 import { splitGraphemes } from '../rendering/text/graphemes';
 
 export { deleteAsset, findAsset, listAssets } from '../db/assetRepository';

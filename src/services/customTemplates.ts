@@ -2,8 +2,8 @@ import type { Database } from '../db/database';
 import { findCustomTemplate, insertCustomTemplate, updateCustomTemplate } from '../db/templateRepository';
 import type { CertificateDesign } from '../domain/design';
 import { generateId } from '../domain/ids';
-import { normalizeLine } from '../domain/recipientName';
 import type { CustomTemplate } from '../domain/records';
+import { normalizeLine } from '../domain/text';
 
 export { deleteCustomTemplate } from '../db/templateRepository';
 

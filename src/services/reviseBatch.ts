@@ -10,8 +10,8 @@ import { deleteUnreferencedDesigns, insertDesign } from '../db/designRepository'
 import { getLogSearchText } from '../db/logEntryRepository';
 import type { CertificateDesign } from '../domain/design';
 import { completeStep, type TaskControl } from '../domain/progress';
-import { normalizeLine } from '../domain/recipientName';
 import type { Batch, BatchValues } from '../domain/records';
+import { normalizeLine } from '../domain/text';
 import { getDocTitle } from '../rendering/fieldTexts';
 
 export interface BatchRevision {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { findNameProblem, normalizeLine } from '../../src/domain/recipientName';
+import { findNameProblem } from '../../src/domain/recipientName';
+import { normalizeLine } from '../../src/domain/text';
 
 test.each([
   ['composes accents', 'Jose\u0301', 'José'],

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { normalizeLine } from '../../domain/recipientName';
+import { normalizeLine } from '../../domain/text';
 import { useAction } from '../../hooks/useAction';
 import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../Button';

@@ -5,15 +5,13 @@ import { PATTERN_IDS } from '../designOptions';
 import { designSchema, relativeBoxSchema } from '../designSchema';
 import { AppError } from '../errors';
 import { BYTES_PER_MEGABYTE, MAX_TEMPLATE_FILE_MEGABYTES, MAX_TEMPLATE_NAME_LENGTH } from '../limits';
-import { normalizeLine } from '../recipientName';
+import { normalizeLine, REPLACEMENT_CHARACTER } from '../text';
 
 const FORMAT_NAME = 'conferra-template';
 const FORMAT_VERSION = 1;
 const FILE_START = `{"format":"${FORMAT_NAME}"`;
 /** Enough characters to hold FILE_START in an indented file. */
 const START_SAMPLE_LENGTH = 200;
-/** What a decoder puts in place of bytes that are not valid in its encoding. */
-const REPLACEMENT_CHARACTER = '\ufffd';
 
 const headerSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.unknown().optional() });
 

@@ -1,5 +1,5 @@
 import { VALUE_FIELD_IDS } from '../designOptions';
-import { normalizeLine } from '../recipientName';
+import { normalizeLine } from '../text';
 
 export type PrivateKind = 'name' | 'organization' | 'signerName' | 'serial' | 'phone';
 

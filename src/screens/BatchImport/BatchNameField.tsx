@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { TextField } from '../../components/TextField';
 import { MAX_LINE_LENGTH } from '../../domain/limits';
-import { normalizeLine } from '../../domain/recipientName';
 import type { Batch } from '../../domain/records';
+import { normalizeLine } from '../../domain/text';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
 import { renameDraftBatch } from '../../services/draftBatch';

@@ -3,6 +3,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { AppText, type TextTone } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { PressableSurface } from '../../components/PressableSurface';
+import { formatPhone } from '../../domain/phone';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { useTranslation } from '../../hooks/useTranslation';
 import { setColumnRole, type RosterMapping } from '../../roster';
@@ -23,8 +24,6 @@ const PREVIEW_ROW_COUNT = 20;
 const ROW_NUMBER_WIDTH = SPACING.xl;
 /** The border of the card and the padding of a row, on both sides. */
 const HORIZONTAL_INSET = 2 * (1 + SPACING.sm);
-/** Keeps the digit groups of a phone number in order in a right-to-left layout. */
-const LEFT_TO_RIGHT_MARK = '\u200e';
 /** Reserves the width of the chevron in a role button. */
 const CHEVRON_SPACE = '    ';
 
@@ -61,7 +60,7 @@ export function RosterPreview({
         numberOfLines={1}
         style={[styles.cell, { width: widths[index] }]}
       >
-        {index === phoneIndex ? LEFT_TO_RIGHT_MARK + cell : cell}
+        {index === phoneIndex ? formatPhone(cell) : cell}
       </AppText>
     ));
   }

@@ -1,4 +1,4 @@
-import { normalizeLine } from '../../domain/recipientName';
+import { normalizeLine } from '../../domain/text';
 import type { RosterRow } from '../../roster';
 
 const MAX_CELL_COUNT = 4;

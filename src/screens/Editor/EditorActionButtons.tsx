@@ -6,6 +6,7 @@ import { PromptSheet } from '../../components/sheets/PromptSheet';
 import { useDiscardConfirmation } from '../../components/sheets/useDiscardConfirmation';
 import { showToast } from '../../components/ToastHost';
 import { MAX_TEMPLATE_NAME_LENGTH } from '../../domain/limits';
+import { truncateText } from '../../domain/text';
 import { getActualValues } from '../../editing/preview';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -87,7 +88,7 @@ export function EditorActionButtons({ onDiscard }: { onDiscard: () => void }): R
         isOpen={isNamePromptOpen}
         title={t('editor.saveAsTemplate')}
         label={t('common.templateName')}
-        initialValue={session.title.slice(0, MAX_TEMPLATE_NAME_LENGTH)}
+        initialValue={truncateText(session.title, MAX_TEMPLATE_NAME_LENGTH)}
         maxLength={MAX_TEMPLATE_NAME_LENGTH}
         onSubmit={saveAsTemplate}
         onClose={() => setIsNamePromptOpen(false)}

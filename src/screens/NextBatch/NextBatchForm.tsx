@@ -8,7 +8,7 @@ import { TextField } from '../../components/TextField';
 import type { BatchListing } from '../../db/workRepository';
 import { MAX_LINE_LENGTH } from '../../domain/limits';
 import { suggestNextBatchTitle } from '../../domain/nextBatchTitle';
-import { normalizeLine } from '../../domain/recipientName';
+import { normalizeLine } from '../../domain/text';
 import type { Action } from '../../hooks/useAction';
 import { useBatchCounts } from '../../hooks/useBatchCounts';
 import { useProStatus } from '../../hooks/useProStatus';

@@ -6,6 +6,7 @@ import type { ButtonProps } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { CertificateStatusBadge } from '../../components/StatusBadge';
 import { ZoomablePreview } from '../../components/ZoomablePreview';
+import { formatPhone } from '../../domain/phone';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { useTranslation } from '../../hooks/useTranslation';
 import { layoutCertificate } from '../../rendering/layoutCertificate';
@@ -17,8 +18,6 @@ import type { Channel, Sender } from './useSender';
 /** The height of the bars and controls around the preview, which shrinks so that they need no scrolling. */
 const RESERVED_HEIGHT = 590;
 const MIN_PREVIEW_HEIGHT = 140;
-// Keeps the "+" of a phone number on the left in a right-to-left line.
-const LEFT_TO_RIGHT_MARK = '\u200e';
 
 export function RecipientStep({ item, sender }: { item: QueueItem; sender: Sender }): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +27,7 @@ export function RecipientStep({ item, sender }: { item: QueueItem; sender: Sende
   const maxWidth = useContentWidth();
   const maxHeight = Math.max(useWindowDimensions().height - RESERVED_HEIGHT, MIN_PREVIEW_HEIGHT);
   const isTextOffered = sender.canText && phone !== null;
-  const phoneText = phone === null ? t('sending.noPhone') : LEFT_TO_RIGHT_MARK + phone;
+  const phoneText = phone === null ? t('sending.noPhone') : formatPhone(phone);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(name);

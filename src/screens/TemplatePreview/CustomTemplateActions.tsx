@@ -5,6 +5,7 @@ import { PromptSheet } from '../../components/sheets/PromptSheet';
 import { useConfirmation } from '../../components/sheets/useConfirmation';
 import { showToast } from '../../components/ToastHost';
 import { MAX_TEMPLATE_NAME_LENGTH } from '../../domain/limits';
+import { truncateText } from '../../domain/text';
 import { useAction } from '../../hooks/useAction';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -87,7 +88,7 @@ export function CustomTemplateActions({ listing }: { listing: TemplateListing })
         {...promptProps}
         isOpen={prompt === 'duplicate'}
         title={t('templates.duplicate')}
-        initialValue={t('templates.copyName', { name: listing.name }).slice(0, MAX_TEMPLATE_NAME_LENGTH)}
+        initialValue={truncateText(t('templates.copyName', { name: listing.name }), MAX_TEMPLATE_NAME_LENGTH)}
         onSubmit={duplicateTemplate}
       />
     </>

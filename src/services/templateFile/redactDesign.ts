@@ -5,13 +5,13 @@ import { getSettings } from '../../db/settingsRepository';
 import type { CertificateDesign, FieldValues, Wording } from '../../domain/design';
 import { WORDING_FIELD_IDS } from '../../domain/designOptions';
 import { MAX_TEMPLATE_NAME_LENGTH } from '../../domain/limits';
-import { normalizeLine } from '../../domain/recipientName';
 import {
   listNameTexts,
   redactWording,
   removePrivateTexts,
   type PrivateText,
 } from '../../domain/templateFile/privateTexts';
+import { normalizeLine, truncateText } from '../../domain/text';
 
 export interface NamedDesign {
   name: string;
@@ -65,5 +65,5 @@ export function redactDesign(database: Database, source: ShareSource): NamedDesi
     if (!builtInTexts.has(wording[fieldId])) wording[fieldId] = redactWording(wording[fieldId], privateTexts);
   }
   const name = builtInTexts.has(source.name) ? source.name : removePrivateTexts(source.name, privateTexts);
-  return { name: name.slice(0, MAX_TEMPLATE_NAME_LENGTH), design: { ...design, wording } };
+  return { name: truncateText(name, MAX_TEMPLATE_NAME_LENGTH), design: { ...design, wording } };
 }
