@@ -18,6 +18,10 @@ const SERVICE_IMPORTS = {
   regex: '^(\\.\\./)+services/',
   message: 'Imports point from services to db and platform, never back.',
 };
+const REPOSITORY_IMPORTS = {
+  regex: '/db/\\w+Repository$',
+  message: 'Interface code reads and writes through services.',
+};
 const STORAGE_IMPORTS = {
   regex: '^(\\.\\./)+(db|platform)/',
   message: 'Pure modules must not import db or platform.',
@@ -102,6 +106,7 @@ module.exports = defineConfig([
     rules: { 'import/no-unresolved': ['error', { ignore: ['^@pdfme/', '^better-sqlite3$', '^esbuild$'] }] },
   },
   restrictImports(['src/**', 'App.tsx', 'index.ts'], []),
+  restrictImports(['src/{screens,components,navigation,hooks,stores}/**'], [REPOSITORY_IMPORTS]),
   restrictImports(['src/services/**'], [UI_IMPORTS]),
   restrictImports(['src/{db,platform}/**'], [UI_IMPORTS, SERVICE_IMPORTS]),
   restrictImports(

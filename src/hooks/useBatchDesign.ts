@@ -1,9 +1,8 @@
 import { useCallback, useMemo } from 'react';
-import { findBatch } from '../db/batchRepository';
 import type { Database } from '../db/database';
-import { getDesign } from '../db/designRepository';
 import type { CertificateDesign } from '../domain/design';
 import type { Batch } from '../domain/records';
+import { findBatch, getDesign } from '../services/batchQueries';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useServiceContext } from './useServiceContext';
 

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
-import { listBatchEntries } from '../db/batchEntryRepository';
 import type { Database } from '../db/database';
 import type { BatchEntry, EntryFilter } from '../domain/batchEntries';
+import { listBatchEntries } from '../services/batchQueries';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { usePageLimit } from './usePageLimit';
 

@@ -1,9 +1,9 @@
 import { createContext, useMemo, useSyncExternalStore } from 'react';
 import type { Database } from '../db/database';
-import { getSettingsJson, parseSettings } from '../db/settingsRepository';
 import type { Paper } from '../domain/designOptions';
 import { getDevicePaper } from '../domain/deviceLocale';
 import type { Settings } from '../domain/settings';
+import { getSettingsJson, parseSettings } from '../services/settings';
 import { useRequiredContext } from './useRequiredContext';
 import { useServiceContext } from './useServiceContext';
 

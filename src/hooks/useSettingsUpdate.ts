@@ -1,5 +1,5 @@
-import { updateSettings } from '../db/settingsRepository';
 import type { Settings } from '../domain/settings';
+import { updateSettings } from '../services/settings';
 import { useAction } from './useAction';
 import { useServiceContext } from './useServiceContext';
 

@@ -17,6 +17,8 @@ import { throwIfCancelled, yieldToEventLoop, type TaskControl } from '../domain/
 import type { FieldMap } from '../domain/records';
 import { createRosterFromRecipients, listDraftRecipients, type DraftRoster } from '../roster';
 
+export { findDraftRoster };
+
 const STAGING_CHUNK_SIZE = 200;
 
 /** Stores the list of a draft. The recipients that were staged from its previous state are deleted. */

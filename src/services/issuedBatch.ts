@@ -1,3 +1,4 @@
+import { getUniformRecipientValues } from '../db/batchEntryRepository';
 import { deleteBatchRow, getBatch, updateBatch } from '../db/batchRepository';
 import {
   deleteRecipientRange,
@@ -11,7 +12,9 @@ import { getNextRowIndex, insertRecipient } from '../db/recipientRepository';
 import { mergeRecipientValues } from '../domain/draftValues';
 import { generateId } from '../domain/ids';
 import { completeStep, type TaskControl } from '../domain/progress';
+import type { RecipientTexts } from '../domain/recipientForm';
 import type { Certificate, RecipientFields } from '../domain/records';
+import { listBatchPlaceholders } from './draftBatch';
 import { issueCertificates } from './issueCertificate';
 
 const CHUNK_SIZE = 250;
@@ -27,6 +30,13 @@ async function writeInChunks(
     if (start > 0) await completeStep(control, start, totalCount);
     database.runTransaction(() => writeChunk({ start, end: start + CHUNK_SIZE }));
   }
+}
+
+/** Returns the initial texts of the form for `addRecipient`: the values that all recipients share. */
+export function getNewRecipientTexts(database: Database, batchId: string): RecipientTexts {
+  const { group, organization } = getUniformRecipientValues(database, batchId);
+  const extra = Object.fromEntries(listBatchPlaceholders(database, batchId).map((header) => [header, '']));
+  return { name: '', group: group ?? '', organization: organization ?? '', phone: '', extra };
 }
 
 /** Appends a recipient to the list, and issues their certificate with the next serial. */

@@ -9,6 +9,8 @@ import { getMonthRange, intersectRanges, toTimeBounds, type DateRange } from '..
 import type { LogEntry } from '../domain/records';
 import { resolveLogSearch, type LogSearch } from './logSearch';
 
+export { hasLogEntries, type LogCounts, type LogFilter } from '../db/logQueryRepository';
+
 export const LOG_PAGE_SIZE = 50;
 
 export interface LogListItem {

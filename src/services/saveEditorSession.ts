@@ -1,11 +1,12 @@
 import { findBuiltInTemplate } from '../catalog';
-import { getBatch, getBatchCounts } from '../db/batchRepository';
+import { getBatchCounts } from '../db/batchRepository';
 import type { Database } from '../db/database';
 import type { DraftValues } from '../domain/design';
 import type { EditorContent } from '../domain/editorDraft';
 import type { TaskControl } from '../domain/progress';
 import type { BatchValues } from '../domain/records';
 import { normalizeLine } from '../domain/text';
+import { isBatchGenerated } from './batchQueries';
 import { correctCertificate } from './correctCertificate';
 import { createCustomTemplate, saveCustomTemplateDesign } from './customTemplates';
 import { createDraftBatch, updateDraftBatchDesign } from './draftBatch';
@@ -20,10 +21,6 @@ function toBatchValues({ group, organization, date, signerName }: DraftValues): 
     date,
     signerName: normalizeLine(signerName),
   };
-}
-
-function isBatchGenerated(database: Database, batchId: string): boolean {
-  return getBatch(database, batchId).status !== 'draft';
 }
 
 /** Returns how many certificates saving would change, or null unless the session edits a generated batch. */

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ActionTiles, type TileAction } from '../../components/ActionTiles';
 import { Notice } from '../../components/Notice';
-import type { BatchCounts } from '../../db/batchRepository';
 import type { Batch } from '../../domain/records';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useStackNavigation } from '../../navigation/routes';
+import type { BatchCounts } from '../../services/batchQueries';
 import { NextBatchSheet } from '../NextBatch/NextBatchSheet';
 import { useNextBatchSheet } from '../NextBatch/useNextBatchSheet';
 import { ProgressCard } from './ProgressCard';

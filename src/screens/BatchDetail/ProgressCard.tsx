@@ -4,10 +4,10 @@ import { AppText } from '../../components/AppText';
 import { BatchThumbnail } from '../../components/batch/BatchThumbnail';
 import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
-import type { BatchCounts } from '../../db/batchRepository';
 import type { Batch } from '../../domain/records';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { useTranslation } from '../../hooks/useTranslation';
+import type { BatchCounts } from '../../services/batchQueries';
 import { COMPACT_FONT_SCALE, SPACING } from '../../theme';
 
 const THUMBNAIL_WIDTH_FRACTION = 0.4;

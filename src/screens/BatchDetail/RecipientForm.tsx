@@ -3,8 +3,6 @@ import type { TextInput } from 'react-native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { TextField } from '../../components/TextField';
-import { getUniformRecipientValues } from '../../db/batchEntryRepository';
-import type { Database } from '../../db/database';
 import { MAX_LINE_LENGTH, MAX_NAME_LENGTH } from '../../domain/limits';
 import { MAX_PHONE_DIGIT_COUNT, MIN_PHONE_DIGIT_COUNT } from '../../domain/phone';
 import { validateRecipientTexts, type RecipientTexts } from '../../domain/recipientForm';
@@ -12,8 +10,7 @@ import type { Batch, Certificate } from '../../domain/records';
 import { useAction } from '../../hooks/useAction';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
-import { listBatchPlaceholders } from '../../services/draftBatch';
-import { addRecipient } from '../../services/issuedBatch';
+import { addRecipient, getNewRecipientTexts } from '../../services/issuedBatch';
 import { previewSerial } from '../../services/serials';
 
 interface RecipientFormProps {
@@ -24,16 +21,10 @@ interface RecipientFormProps {
 
 const PHONE_LIMITS = { min: MIN_PHONE_DIGIT_COUNT, max: MAX_PHONE_DIGIT_COUNT };
 
-function getInitialTexts(database: Database, batchId: string): RecipientTexts {
-  const { group, organization } = getUniformRecipientValues(database, batchId);
-  const extra = Object.fromEntries(listBatchPlaceholders(database, batchId).map((header) => [header, '']));
-  return { name: '', group: group ?? '', organization: organization ?? '', phone: '', extra };
-}
-
 export function RecipientForm({ batch, onEdit, onAdded }: RecipientFormProps): ReactElement {
   const { database, clock, haptics } = useServiceContext();
   const { t } = useTranslation();
-  const [texts, setTexts] = useState(() => getInitialTexts(database, batch.id));
+  const [texts, setTexts] = useState(() => getNewRecipientTexts(database, batch.id));
   const [serial] = useState(() => previewSerial(database, clock.getTime()));
   const [phase, setPhase] = useState<'editing' | 'rejected' | 'added'>('editing');
   const nameRef = useRef<TextInput>(null);

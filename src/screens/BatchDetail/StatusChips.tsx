@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Chip, ChipScroller } from '../../components/Chip';
-import type { BatchCounts } from '../../db/batchRepository';
 import type { StatusFilter } from '../../domain/batchEntries';
 import { useTranslation } from '../../hooks/useTranslation';
+import type { BatchCounts } from '../../services/batchQueries';
 
 interface StatusChipsProps {
   counts: BatchCounts;

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useState } from 'react';
-import { listBatchEntryIds } from '../../db/batchEntryRepository';
 import type { BatchEntry, EntryFilter, StatusFilter } from '../../domain/batchEntries';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useBatchEntries } from '../../hooks/useBatchEntries';
 import { useServiceContext } from '../../hooks/useServiceContext';
+import { listBatchEntryIds } from '../../services/batchQueries';
 
 /** Searching and selecting replace the overview by a search field, which gives the rows the whole screen. */
 type ListMode = 'overview' | 'search' | 'selection';

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useConfirmation } from '../../components/sheets/useConfirmation';
-import { findDraftRoster } from '../../db/batchRosterRepository';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
 import { createDraftRoster, type DraftRoster, type LoadedRoster, type TableOptions } from '../../roster';
-import { findInheritedFieldMap, saveDraftRoster } from '../../services/draftRoster';
+import { findDraftRoster, findInheritedFieldMap, saveDraftRoster } from '../../services/draftRoster';
 
 export interface RosterEditor {
   roster: DraftRoster | null;

@@ -4,7 +4,6 @@ import { Button } from '../../components/Button';
 import { ScrollLayout } from '../../components/layouts/ScrollLayout';
 import { ProgressSheet } from '../../components/sheets/ProgressSheet';
 import { useConfirmation } from '../../components/sheets/useConfirmation';
-import { getBatch } from '../../db/batchRepository';
 import { useAction } from '../../hooks/useAction';
 import { useBatchDesign } from '../../hooks/useBatchDesign';
 import { useBatchGeneration } from '../../hooks/useBatchGeneration';
@@ -12,6 +11,7 @@ import { useDisclaimer } from '../../hooks/useDisclaimer';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/routes';
+import { isBatchGenerated } from '../../services/batchQueries';
 import { ProofContent } from './ProofContent';
 import { useProofCheck } from './useProofCheck';
 
@@ -43,7 +43,7 @@ export function BatchProofScreen({ navigation, route }: ScreenProps<'BatchProof'
     await showDisclaimerOnce();
     stopCheck();
     await generation.run();
-    if (getBatch(database, batchId).status !== 'draft') {
+    if (isBatchGenerated(database, batchId)) {
       navigation.reset({
         index: 1,
         routes: [{ name: 'Tabs' }, { name: 'BatchDetail', params: { batchId } }],

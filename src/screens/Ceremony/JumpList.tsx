@@ -5,10 +5,10 @@ import { RadioRow } from '../../components/ChoiceRows';
 import { GroupedRow } from '../../components/RowGroup';
 import { SearchField } from '../../components/SearchField';
 import { EmptyView } from '../../components/states/EmptyView';
-import { listBatchEntryIds } from '../../db/batchEntryRepository';
 import type { BatchEntry } from '../../domain/batchEntries';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
+import { listBatchEntryIds } from '../../services/batchQueries';
 
 interface JumpListProps {
   batchId: string;

@@ -8,9 +8,7 @@ import { ScrollLayout } from '../../components/layouts/ScrollLayout';
 import { Sheet } from '../../components/sheets/Sheet';
 import { CertificateStatusBadge } from '../../components/StatusBadge';
 import { ZoomablePreview } from '../../components/ZoomablePreview';
-import type { CertificateDesign } from '../../domain/design';
 import { ATTACHMENT_OPTIONS } from '../../domain/exportFormats';
-import type { Batch, Certificate } from '../../domain/records';
 import { useCanText } from '../../hooks/useCanText';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { useLongTask } from '../../hooks/useLongTask';
@@ -18,6 +16,7 @@ import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useStackNavigation, type StackParams } from '../../navigation/routes';
 import { layoutCertificate } from '../../rendering/layoutCertificate';
+import type { CertificateDetail } from '../../services/certificateDetail';
 import { printCertificate } from '../../services/exportCertificate';
 import { shareCertificate } from '../../services/sendCertificate';
 import { SPACING } from '../../theme';
@@ -27,12 +26,6 @@ import { OutcomeNotice } from './OutcomeNotice';
 import { RecordRows } from './RecordRows';
 import { SaveAnimation } from './SaveAnimation';
 import { TextMessageForm } from './TextMessageForm';
-
-export interface CertificateDetail {
-  certificate: Certificate;
-  design: CertificateDesign;
-  batch: Batch | null;
-}
 
 type ContentProps = CertificateDetail & Pick<StackParams['CertificateDetail'], 'outcome'>;
 

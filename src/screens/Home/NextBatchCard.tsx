@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useConfirmation } from '../../components/sheets/useConfirmation';
-import { listGeneratedBatches } from '../../db/workRepository';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useTranslation } from '../../hooks/useTranslation';
+import { listGeneratedBatches } from '../../services/batchQueries';
 import { NextBatchSheet } from '../NextBatch/NextBatchSheet';
 import { useNextBatchSheet } from '../NextBatch/useNextBatchSheet';
 import { ActionCard } from './ActionCard';

@@ -7,7 +7,6 @@ import { RowGroup } from '../../components/RowGroup';
 import { ProgressSheet } from '../../components/sheets/ProgressSheet';
 import { Sheet } from '../../components/sheets/Sheet';
 import type { Database } from '../../db/database';
-import type { LogFilter } from '../../db/logQueryRepository';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useFileDelivery } from '../../hooks/useFileDelivery';
 import { useLongTask } from '../../hooks/useLongTask';
@@ -23,6 +22,7 @@ import {
   planLogExport,
   type LogFormat,
 } from '../../services/exportLog';
+import type { LogFilter } from '../../services/logListing';
 
 interface LogExportSheetProps {
   filter: LogFilter;

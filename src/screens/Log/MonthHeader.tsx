@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import type { LogCounts } from '../../db/logQueryRepository';
 import { useTranslation } from '../../hooks/useTranslation';
+import type { LogCounts } from '../../services/logListing';
 import { SPACING } from '../../theme';
 
 interface MonthHeaderProps {

@@ -5,7 +5,6 @@ import { RadioRow } from '../../components/ChoiceRows';
 import { RowGroup } from '../../components/RowGroup';
 import { TextButton } from '../../components/TextButton';
 import { TextField } from '../../components/TextField';
-import type { BatchListing } from '../../db/workRepository';
 import { MAX_LINE_LENGTH } from '../../domain/limits';
 import { suggestNextBatchTitle } from '../../domain/nextBatchTitle';
 import { normalizeLine } from '../../domain/text';
@@ -13,6 +12,7 @@ import type { Action } from '../../hooks/useAction';
 import { useBatchCounts } from '../../hooks/useBatchCounts';
 import { useProStatus } from '../../hooks/useProStatus';
 import { useTranslation } from '../../hooks/useTranslation';
+import type { BatchListing } from '../../services/batchQueries';
 import type { NextBatchRequest } from '../../services/nextBatch';
 import { SourceRow } from './SourceRow';
 

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { Sheet } from '../../components/sheets/Sheet';
-import type { BatchListing } from '../../db/workRepository';
 import { yieldToEventLoop } from '../../domain/progress';
 import { useAction } from '../../hooks/useAction';
 import { useProErrorHandler } from '../../hooks/useProErrorHandler';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useStackNavigation } from '../../navigation/routes';
+import type { BatchListing } from '../../services/batchQueries';
 import type { NextBatchRequest } from '../../services/nextBatch';
 import { NextBatchForm } from './NextBatchForm';
 import { SourceSheet } from './SourceSheet';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BatchThumbnail } from '../../components/batch/BatchThumbnail';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
-import type { BatchListing } from '../../db/workRepository';
 import { useTranslation } from '../../hooks/useTranslation';
+import type { BatchListing } from '../../services/batchQueries';
 
 interface SourceRowProps extends Pick<ListRowProps, 'trailing' | 'onPress'> {
   source: BatchListing;

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { GroupedRow } from '../../components/RowGroup';
 import { Sheet } from '../../components/sheets/Sheet';
-import type { BatchListing } from '../../db/workRepository';
 import { useTranslation } from '../../hooks/useTranslation';
+import type { BatchListing } from '../../services/batchQueries';
 import { SourceRow } from './SourceRow';
 
 interface SourceSheetProps {

@@ -5,11 +5,11 @@ import { ListLayout } from '../../components/layouts/ListLayout';
 import type { TitleBarProps } from '../../components/layouts/TitleBar';
 import { SectionTitle } from '../../components/SectionTitle';
 import { EmptyView } from '../../components/states/EmptyView';
-import type { BatchCounts } from '../../db/batchRepository';
 import { UNDELIVERED_ENTRIES } from '../../domain/batchEntries';
 import { useBatchEntries } from '../../hooks/useBatchEntries';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useStackNavigation } from '../../navigation/routes';
+import type { BatchCounts } from '../../services/batchQueries';
 import type { SendQueue } from './useSendQueue';
 
 interface SendSummaryProps extends Pick<TitleBarProps, 'overline' | 'actions'> {

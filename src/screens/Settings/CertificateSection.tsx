@@ -2,8 +2,6 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { ListRow } from '../../components/ListRow';
 import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { PromptSheet } from '../../components/sheets/PromptSheet';
-import { listAssets } from '../../db/assetRepository';
-import { updateSettings } from '../../db/settingsRepository';
 import { PAPERS } from '../../domain/designOptions';
 import { MAX_LINE_LENGTH } from '../../domain/limits';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
@@ -12,7 +10,9 @@ import { useDefaultPaper, useSettings } from '../../hooks/useSettings';
 import { useSettingsUpdate } from '../../hooks/useSettingsUpdate';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useStackNavigation } from '../../navigation/routes';
+import { listAssets } from '../../services/assetLibrary';
 import { previewSerial } from '../../services/serials';
+import { updateSettings } from '../../services/settings';
 import { SettingsSection } from './SettingsSection';
 
 export function CertificateSection(): ReactElement {

@@ -8,11 +8,11 @@ import { RowGroup } from '../../../components/RowGroup';
 import { ProgressSheet } from '../../../components/sheets/ProgressSheet';
 import { Sheet } from '../../../components/sheets/Sheet';
 import type { Database } from '../../../db/database';
-import { listExportEntries } from '../../../db/exportEntryRepository';
 import { ATTACHMENT_OPTIONS } from '../../../domain/exportFormats';
 import { filterEntriesByScope, listExportScopes } from '../../../domain/exportScope';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useTranslation } from '../../../hooks/useTranslation';
+import { listExportEntries } from '../../../services/batchQueries';
 import { ScopeChips } from './ScopeChips';
 import { useBatchExport } from './useBatchExport';
 

@@ -1,0 +1,1 @@
+export { getSettingsJson, parseSettings, updateSettings } from '../db/settingsRepository';
