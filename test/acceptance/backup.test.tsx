@@ -7,11 +7,11 @@ import { createBackupBytes } from '../support/backup/backupFiles';
 import { listCachePaths, readDeviceState } from '../support/backup/deviceState';
 import { createTestContext, type TestContext } from '../support/createTestContext';
 import { renderApp } from '../support/renderApp';
-import { enterText, pressButton } from '../support/screenActions';
+import { pressButton, openTab, enterText } from '../support/screenActions';
 
 async function openSettingsRow(device: TestContext, rowName: RegExp): Promise<TestContext> {
   await renderApp(device);
-  await fireEventAsync.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await openTab('Settings');
   await pressButton(rowName);
   return device;
 }

@@ -5,12 +5,10 @@ import type { TestContext } from '../support/createTestContext';
 import { renderApp } from '../support/renderApp';
 import { renderBatch } from '../support/renderBatch';
 import { buildPastedList } from '../support/rosters';
-import { chooseOption, enterText, pressButton } from '../support/screenActions';
+import { pressButton, chooseOption, enterText, openEditor } from '../support/screenActions';
 
 async function startBatch(): Promise<void> {
-  await pressButton('New batch');
-  await pressButton('Achievement');
-  await pressButton('Use');
+  await openEditor('New batch');
   await enterText('Organization', 'Riverside Academy');
   await pressButton('Continue');
 }

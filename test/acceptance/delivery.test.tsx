@@ -5,7 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { updateSettings } from '../../src/db/settingsRepository';
 import { buildRecipient } from '../support/factories';
 import { listStatuses, renderBatch } from '../support/renderBatch';
-import { chooseOption, enterText, pressButton } from '../support/screenActions';
+import { pressButton, openTab, chooseOption, enterText } from '../support/screenActions';
 
 async function pressWhenEnabled(name: string): Promise<void> {
   await fireEventAsync.press(await screen.findByRole('button', { name, disabled: false }));
@@ -29,7 +29,7 @@ test('check 6: marking all 3 recipients delivered shows 3 / 3 and puts the dates
 
   expect(await screen.findByText('3 / 3')).toBeOnTheScreen();
   await pressButton('Back');
-  await fireEventAsync.press(screen.getByRole('tab', { name: 'Log' }));
+  await openTab('Log');
   expect(await screen.findAllByText(/Delivered 15 Mar/)).toHaveLength(3);
 });
 

@@ -1,19 +1,17 @@
-import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { listEditorDrafts } from '../../src/services/editorDrafts';
 import { issueCertificate } from '../../src/services/issueCertificate';
 import { createTestContext, type TestContext } from '../support/createTestContext';
 import { buildDraft } from '../support/factories';
 import { renderApp } from '../support/renderApp';
-import { pressButton } from '../support/screenActions';
+import { pressButton, enterText, openEditor, changeAppState } from '../support/screenActions';
 import { TEST_TIME } from '../support/testTime';
 
 async function startCertificate(name: string = 'Amara Okafor'): Promise<void> {
-  await pressButton('New certificate');
-  await pressButton('Achievement');
-  await pressButton('Use');
-  await fireEventAsync.changeText(await screen.findByLabelText('Recipient name'), name);
-  await fireEventAsync.changeText(screen.getByLabelText('Organization'), 'Riverside Academy');
+  await openEditor('New certificate');
+  await enterText('Recipient name', name);
+  await enterText('Organization', 'Riverside Academy');
 }
 
 /** Mounts the app for a user who has seen the disclaimer. */
@@ -27,11 +25,6 @@ async function renderUsedApp(certificateCount: number = 0): Promise<TestContext>
 
 function listLogEntries({ database }: TestContext): { serial: string; recipientName: string }[] {
   return database.selectRows('SELECT serial, recipientName FROM logEntries ORDER BY seqNo');
-}
-
-function moveAppToBackground(): void {
-  const listeners = jest.mocked(AppState.addEventListener).mock.calls.map(([, listener]) => listener);
-  act(() => listeners.forEach((listener) => listener('background')));
 }
 
 beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
@@ -112,7 +105,7 @@ test('a failed save offers a retry and spends no serial', async () => {
 test('a draft stored in the background is restored from Home after a restart', async () => {
   const context = await renderUsedApp();
   await startCertificate('Chloe Nguyen');
-  moveAppToBackground();
+  await changeAppState('background');
   expect(listEditorDrafts(context.database)).toHaveLength(1);
   await screen.unmountAsync();
 
@@ -125,7 +118,7 @@ test('a draft stored in the background is restored from Home after a restart', a
 test('discarding on leaving deletes the stored draft', async () => {
   const context = await renderUsedApp();
   await startCertificate();
-  moveAppToBackground();
+  await changeAppState('background');
 
   await pressButton('Back');
   await pressButton('Discard draft');
@@ -138,7 +131,7 @@ test('a correction returns to the certificate and keeps its serial', async () =>
   const context = await renderUsedApp(1);
   await pressButton(/Amara Okafor/);
   await pressButton('Correct');
-  await fireEventAsync.changeText(await screen.findByLabelText('Recipient name'), 'Amara Obi');
+  await enterText('Recipient name', 'Amara Obi');
 
   await pressButton('Save correction');
 

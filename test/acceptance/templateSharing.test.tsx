@@ -5,20 +5,14 @@ import { createCustomTemplate } from '../../src/services/customTemplates';
 import { createTestContext } from '../support/createTestContext';
 import { buildDesign, buildValues } from '../support/factories';
 import { renderApp } from '../support/renderApp';
-import { enterText, pressButton } from '../support/screenActions';
+import { pressButton, openTab, toggleCheckbox, enterText, openEditor } from '../support/screenActions';
 import { readTemplateFixture } from '../support/templateFiles';
 import { TEST_TIME } from '../support/testTime';
 
 const TEMPLATE_FILE = readTemplateFixture('version1-frame');
 
-async function openTab(name) {
-  await fireEventAsync.press(await screen.findByRole('tab', { name }));
-}
-
 async function openSealsTab() {
-  await pressButton('New certificate');
-  await pressButton('Achievement');
-  await pressButton('Use');
+  await openEditor('New certificate');
   await enterText('Recipient name', 'Grace Adeyemi');
   await enterText('Organization', 'Hillside Church');
   await openTab('Seals');
@@ -29,7 +23,7 @@ async function saveCertificateWithSeal() {
   await openSealsTab();
   await pressButton('Make a seal');
   await enterText('Centre', 'VERITAS');
-  await fireEventAsync.press(screen.getByRole('checkbox', { name: 'I am authorized to use this seal.' }));
+  await toggleCheckbox('I am authorized to use this seal.');
   await pressButton('Save seal');
   await pressButton('Save certificate');
   await pressButton('I understand');

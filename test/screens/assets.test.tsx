@@ -1,4 +1,4 @@
-import { act, fireEvent, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { listCustomTemplates } from '../../src/db/templateRepository';
 import { listAssets, saveAsset } from '../../src/services/assetLibrary';
@@ -6,25 +6,27 @@ import { buildSeal } from '../support/assetFactories';
 import { createTestContext, type TestContext } from '../support/createTestContext';
 import { buildImageBytes } from '../support/imageBytes';
 import { renderApp } from '../support/renderApp';
-import { pressButton } from '../support/screenActions';
+import {
+  pressButton,
+  openTab,
+  chooseOption,
+  toggleCheckbox,
+  enterText,
+  pressSheetButton,
+  openEditor,
+} from '../support/screenActions';
 import { TEST_TIME } from '../support/testTime';
-
-async function pressControl(name: string, role: string): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
-}
 
 async function openSealsTab(context: TestContext = createTestContext()): Promise<TestContext> {
   await renderApp(context);
-  await pressButton('New certificate');
-  await pressButton('Achievement');
-  await pressButton('Use');
-  await pressControl('Seals', 'tab');
+  await openEditor('New certificate');
+  await openTab('Seals');
   return context;
 }
 
 async function typeNewSeal(): Promise<void> {
   await pressButton('Make a seal');
-  fireEvent.changeText(screen.getByLabelText('Top line'), 'RIVERSIDE');
+  await enterText('Top line', 'RIVERSIDE');
 }
 
 test('Save seal without the authorization explains it and stores nothing', async () => {
@@ -41,7 +43,7 @@ test('an authorized seal is selected on return to the Editor', async () => {
   await openSealsTab();
   await typeNewSeal();
 
-  await pressControl('I am authorized to use this seal.', 'checkbox');
+  await toggleCheckbox('I am authorized to use this seal.');
   await pressButton('Save seal');
 
   expect(await screen.findByRole('radio', { name: 'Seal: RIVERSIDE' })).toBeChecked();
@@ -71,14 +73,12 @@ test('a seal that is deleted from the library stays selected in the Editor', asy
     TEST_TIME,
   );
   await openSealsTab(context);
-  await pressControl('Seal: CLUB', 'radio');
+  await chooseOption('Seal: CLUB');
 
   await pressButton('Seals and signatures');
   await pressButton('Seal: CLUB');
   await pressButton('Delete');
-  await fireEventAsync.press(
-    within(screen.getByLabelText('Delete from your library?')).getByRole('button', { name: 'Delete' }),
-  );
+  await pressSheetButton('Delete from your library?', 'Delete');
   await pressButton('Back');
 
   expect(listAssets(context.database)).toEqual([]);
@@ -88,7 +88,7 @@ test('a seal that is deleted from the library stays selected in the Editor', asy
 async function scanForm(): Promise<TestContext> {
   const context = await renderApp();
   context.scanner.queueScan(buildImageBytes('jpg', { width: 700, height: 1000 }));
-  await pressControl('Templates', 'tab');
+  await openTab('Templates');
   await pressButton('Add my form');
   await pressButton('Scan a paper form');
   await screen.findByRole('button', { name: 'Rotate' });
@@ -117,7 +117,7 @@ test('a scanned form is saved with its mask and opens in the Editor', async () =
   await pressButton('Continue');
   await pressButton('Cover an area');
   await pressButton('Continue');
-  fireEvent.changeText(screen.getByLabelText('Template name'), 'Merit award');
+  await enterText('Template name', 'Merit award');
   await pressButton('Save');
 
   await waitFor(() => expect(screen.getByRole('button', { name: 'Save template' })).toBeOnTheScreen());

@@ -6,7 +6,7 @@ import { createTestContext } from '../support/createTestContext';
 import { buildDraft, buildRecipient } from '../support/factories';
 import { renderApp } from '../support/renderApp';
 import { listStatuses, renderBatch } from '../support/renderBatch';
-import { chooseOption, enterText, pressButton } from '../support/screenActions';
+import { pressButton, chooseOption, enterText } from '../support/screenActions';
 import { TEST_TIME } from '../support/testTime';
 
 test('Select all takes the matches of a search, and Mark delivered records them', async () => {

@@ -5,7 +5,7 @@ import { getBatchSampleRecipient } from '../../src/services/draftBatch';
 import { createTestContext, type TestContext } from '../support/createTestContext';
 import { renderApp } from '../support/renderApp';
 import { buildPastedList, insertDraftBatch, readRosterFixture } from '../support/rosters';
-import { enterText, pressButton } from '../support/screenActions';
+import { pressButton, enterText } from '../support/screenActions';
 
 let context: TestContext;
 beforeEach(async () => {

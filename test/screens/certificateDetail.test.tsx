@@ -1,9 +1,10 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { findCertificate } from '../../src/db/certificateRepository';
 import { issueCertificate } from '../../src/services/issueCertificate';
 import { createTestContext, type TestContext } from '../support/createTestContext';
 import { buildDraft } from '../support/factories';
 import { renderApp } from '../support/renderApp';
+import { pressButton, chooseOption, enterText } from '../support/screenActions';
 import { TEST_TIME } from '../support/testTime';
 
 let context: TestContext;
@@ -13,10 +14,6 @@ beforeEach(() => {
   context = createTestContext();
   certificateId = issueCertificate(context.database, buildDraft(), TEST_TIME).id;
 });
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
 
 async function openCertificate(): Promise<void> {
   await renderApp(context);
@@ -28,7 +25,7 @@ test('Export saves the chosen format to a directory', async () => {
   await openCertificate();
 
   await pressButton('Export');
-  await fireEventAsync.press(screen.getByRole('radio', { name: 'PNG' }));
+  await chooseOption('PNG');
   await pressButton('Save to folder');
 
   await waitFor(() =>
@@ -42,8 +39,8 @@ test('Text opens the composer with the typed number and message', async () => {
   await openCertificate();
 
   await pressButton('Text');
-  await fireEventAsync.changeText(screen.getByLabelText('Phone'), '07700 900114');
-  await fireEventAsync.changeText(screen.getByLabelText('Message'), 'Well done!');
+  await enterText('Phone', '07700 900114');
+  await enterText('Message', 'Well done!');
   await pressButton('Open messaging app');
 
   await waitFor(() =>
@@ -55,7 +52,7 @@ test('Text shows an error for a number with too few digits', async () => {
   await openCertificate();
 
   await pressButton('Text');
-  await fireEventAsync.changeText(screen.getByLabelText('Phone'), '123');
+  await enterText('Phone', '123');
   await pressButton('Open messaging app');
 
   expect(screen.getByText('Enter a number with 6 to 15 digits.')).toBeOnTheScreen();

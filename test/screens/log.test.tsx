@@ -4,7 +4,7 @@ import { createTestContext, type TestContext } from '../support/createTestContex
 import { insertReadyBatch } from '../support/factories';
 import { createLogContext } from '../support/logExports';
 import { renderApp } from '../support/renderApp';
-import { chooseOption, enterText, pressButton } from '../support/screenActions';
+import { pressButton, openTab, chooseOption, enterText } from '../support/screenActions';
 import { TEST_TIME } from '../support/testTime';
 
 const SEARCH_LABEL = 'Name, serial, title or batch';
@@ -15,7 +15,7 @@ const ENTRIES = [
 
 async function renderLog(context: TestContext = createLogContext(ENTRIES)): Promise<TestContext> {
   await renderApp(context);
-  await fireEventAsync.press(screen.getByRole('tab', { name: 'Log' }));
+  await openTab('Log');
   return context;
 }
 

@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import type { FakeStoreState } from '../../dev/fakes/fakeBilling';
 import { getSettings, updateSettings } from '../../src/db/settingsRepository';
@@ -6,7 +6,7 @@ import type { Settings } from '../../src/domain/settings';
 import { previewSerial } from '../../src/services/serials';
 import { createTestContext, type TestContext } from '../support/createTestContext';
 import { renderApp } from '../support/renderApp';
-import { chooseOption, enterText, pressButton } from '../support/screenActions';
+import { pressButton, openTab, chooseOption, enterText, changeAppState } from '../support/screenActions';
 
 async function openSettings(
   storeState: Partial<FakeStoreState> = {},
@@ -16,13 +16,8 @@ async function openSettings(
   context.store.setState(storeState);
   updateSettings(context.database, settings);
   await renderApp(context);
-  await fireEventAsync.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await openTab('Settings');
   return context;
-}
-
-async function resumeApp(): Promise<void> {
-  const { calls } = jest.mocked(AppState.addEventListener).mock;
-  await act(async () => calls.forEach(([, listener]) => listener('active')));
 }
 
 beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
@@ -126,7 +121,7 @@ describe('Paywall', () => {
     await pressButton('Conferra Pro');
     store.setState({ ownedPlan: 'yearly' });
 
-    await resumeApp();
+    await changeAppState('active');
 
     expect(await screen.findByRole('button', { name: 'Manage subscription' })).toBeOnTheScreen();
   });
