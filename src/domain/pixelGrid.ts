@@ -1,5 +1,5 @@
 import { clamp } from './clamp';
-import { formatColor } from './formatColor';
+import { formatColor, MAX_CHANNEL_VALUE } from './colors';
 import { toAbsoluteBox, type RelativeBox, type Size } from './geometry';
 
 /** A small copy of an image. */
@@ -10,7 +10,6 @@ export interface PixelGrid extends Size {
 
 const CHANNEL_COUNT = 4;
 const ALPHA_OFFSET = 3;
-const MAX_CHANNEL_VALUE = 255;
 /** In pixels of the grid. */
 const SAMPLE_MARGIN = 2;
 

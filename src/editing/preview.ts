@@ -1,9 +1,9 @@
+import { mixColors } from '../domain/colors';
 import type { CertificateDesign, FieldValues } from '../domain/design';
 import { mergeRecipientValues } from '../domain/draftValues';
 import type { EditorContent } from '../domain/editorDraft';
 import type { RecipientFields } from '../domain/records';
 import { loadLocale } from '../i18n/loadLocale';
-import { mixColors } from '../rendering/colors';
 import { layoutCertificate } from '../rendering/layoutCertificate';
 import type { CertificateScene, SceneLayer } from '../rendering/scene';
 import { getFieldText, setFieldText } from './elementEdits';

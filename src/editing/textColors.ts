@@ -1,5 +1,5 @@
+import { getContrastRatio } from '../domain/colors';
 import type { CertificateDesign } from '../domain/design';
-import { getContrastRatio } from '../rendering/contrast';
 import { getBackdrop } from '../rendering/layout/backdrop';
 import type { FieldPlacement } from '../rendering/scene';
 

@@ -1,6 +1,6 @@
+import { getContrastRatio } from '../domain/colors';
 import type { CertificateDesign, FieldOverride, FieldValues } from '../domain/design';
 import type { PaletteId } from '../domain/designOptions';
-import { getContrastRatio } from './contrast';
 import { layoutCertificate } from './layoutCertificate';
 import { PALETTES } from './palettes';
 import type { Scene } from './scene';

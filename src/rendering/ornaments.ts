@@ -1,14 +1,12 @@
 // An ornament names its paints by role, so its geometry is computed once and shared by all palettes.
+import { BLACK, mixColors, WHITE } from '../domain/colors';
 import { PALETTE_IDS, type PaletteId } from '../domain/designOptions';
 import { createBoundedCache } from './boundedCache';
-import { mixColors } from './colors';
 import { createDiagonalGradient } from './gradients';
 import type { Palette } from './palette';
 import { PALETTES } from './palettes';
 import type { Paint, PathShape, PathStyle } from './shapes';
 
-const BLACK = '#000000';
-const WHITE = '#FFFFFF';
 const METAL_SHEEN = '#FFE9A3';
 const LEAF_GREEN = '#5F8A6E';
 const DEEP_LEAF_GREEN = '#4C7A5E';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { formatColor } from '../../domain/formatColor';
+import { formatColor, MAX_CHANNEL_VALUE, parseColor, WHITE } from '../../domain/colors';
 import { useTranslation } from '../../hooks/useTranslation';
-import { parseColor } from '../../rendering/colors';
 import { ColorSwatches } from '../ColorSwatches';
 import { LabeledControl } from '../LabeledControl';
 import { StepperRow } from '../StepperRow';
@@ -13,8 +12,6 @@ interface MaskColorControlsProps {
   onChange: (color: string) => void;
 }
 
-const WHITE = '#FFFFFF';
-const MAX_CHANNEL_VALUE = 255;
 const CHANNEL_STEP = 3;
 
 export function MaskColorControls({ color, paperColor, onChange }: MaskColorControlsProps): ReactElement {

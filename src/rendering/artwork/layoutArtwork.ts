@@ -1,8 +1,7 @@
 import type { AssetArtwork, InkArtwork, SealArtwork } from '../../domain/assets';
+import { getContrastRatio, mixColors, WHITE } from '../../domain/colors';
 import { containInBox, type Box } from '../../domain/geometry';
 import { createBoundedCache } from '../boundedCache';
-import { mixColors } from '../colors';
-import { getContrastRatio } from '../contrast';
 import { createMatrix } from '../geometry';
 import type { SceneLayer, ShapeLayer, TextLine } from '../scene';
 import type { Shape } from '../shapes';
@@ -11,7 +10,6 @@ import { drawSealBorder } from './sealBorders';
 import { SEAL_SIZE, type SealDrawing } from './sealCanvas';
 import { drawSquareSealContent } from './squareSeal';
 
-const WHITE = '#FFFFFF';
 /** The WCAG minimum for graphics. */
 const MIN_CONTRAST_RATIO = 3;
 const LIGHTENED_CONTRAST_RATIO = 8;

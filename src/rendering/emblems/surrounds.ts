@@ -1,4 +1,4 @@
-import { getContrastRatio } from '../contrast';
+import { getContrastRatio } from '../../domain/colors';
 import {
   buildCirclePath,
   buildRayPath,

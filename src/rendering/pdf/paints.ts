@@ -1,5 +1,5 @@
+import { parseColor } from '../../domain/colors';
 import { createBoundedCache } from '../boundedCache';
-import { parseColor } from '../colors';
 import type { Gradient, GradientStop } from '../shapes';
 import { getPathBounds } from '../view/shapeBounds';
 import { createResource, formatNumbers, type PdfResource } from './pdfNode';

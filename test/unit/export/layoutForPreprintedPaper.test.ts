@@ -1,6 +1,6 @@
+import { getContrastRatio } from '../../../src/domain/colors';
 import { layoutCertificate } from '../../../src/rendering/layoutCertificate';
 import { layoutForPreprintedPaper } from '../../../src/rendering/layoutForPreprintedPaper';
-import { getContrastRatio } from '../../../src/rendering/contrast';
 import type { Scene } from '../../../src/rendering/scene';
 import { buildDesign, buildValues } from '../../support/factories';
 

@@ -8,10 +8,10 @@ import {
   getTemplateWording,
   type BuiltInTemplate,
 } from '../../../src/catalog';
+import { getContrastRatio } from '../../../src/domain/colors';
 import { EMPTY_SLOTS } from '../../../src/domain/design';
 import { PAPERS } from '../../../src/domain/designOptions';
 import { loadLocale } from '../../../src/i18n/loadLocale';
-import { getContrastRatio } from '../../../src/rendering/contrast';
 import { layoutCertificate } from '../../../src/rendering/layoutCertificate';
 import { arrangeRows } from '../../../src/screens/Templates/arrangeRows';
 import { listBuiltInListings, type TemplateListing } from '../../../src/services/templateListings';

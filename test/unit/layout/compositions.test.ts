@@ -1,3 +1,4 @@
+import { getContrastRatio } from '../../../src/domain/colors';
 import { EMPTY_SLOTS, type CertificateDesign, type FieldValues } from '../../../src/domain/design';
 import {
   COMPOSITION_IDS,
@@ -8,7 +9,6 @@ import {
   PAPERS,
   TYPE_PAIRING_IDS,
 } from '../../../src/domain/designOptions';
-import { getContrastRatio } from '../../../src/rendering/contrast';
 import { TYPE_PAIRINGS } from '../../../src/rendering/layout/typePairings';
 import { layoutCertificate } from '../../../src/rendering/layoutCertificate';
 import { FACE_FAMILIES } from '../../../src/rendering/text/faces';

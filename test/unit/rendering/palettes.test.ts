@@ -1,6 +1,5 @@
+import { getContrastRatio, mixColors } from '../../../src/domain/colors';
 import { PALETTE_IDS, PATTERN_IDS, type PaletteId } from '../../../src/domain/designOptions';
-import { mixColors } from '../../../src/rendering/colors';
-import { getContrastRatio } from '../../../src/rendering/contrast';
 import { PALETTES } from '../../../src/rendering/palettes';
 import { getPatternShapes } from '../../../src/rendering/patterns';
 import type { Paint } from '../../../src/rendering/shapes';

@@ -1,5 +1,5 @@
+import { mixColors } from '../../../domain/colors';
 import type { Box } from '../../../domain/geometry';
-import { mixColors } from '../../colors';
 import { buildPolygonPath, buildRectanglePath, mirrorHorizontally } from '../../geometry';
 import type { Palette } from '../../palette';
 import type { Shape } from '../../shapes';
