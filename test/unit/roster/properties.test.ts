@@ -1,7 +1,12 @@
 import fc from 'fast-check';
 import { AppError } from '../../../src/domain/errors';
-import { readRosterTable } from '../../../src/roster';
-import { buildRosterFile, importNames, importRoster, readRosterFixture } from '../../support/rosters';
+import {
+  buildRosterFile,
+  importNames,
+  importRoster,
+  readRosterFixture,
+  readRosterTable,
+} from '../../support/rosters';
 
 const PARAMETERS = { seed: 20270315, numRuns: 200 };
 
