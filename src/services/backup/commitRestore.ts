@@ -7,10 +7,11 @@ import { renameStagedImage, replaceWithStagedRows } from '../../db/stagingReposi
 import { mergeRestoredSettings } from '../../domain/backup/manifest';
 import { completeStep, yieldToEventLoop, type TaskControl } from '../../domain/progress';
 import { joinUri } from '../../platform/fileUris';
+import { runWithHandle } from '../../platform/runWithHandle';
 import { createImagePath } from '../images/imageDirectory';
 import type { ServiceContext } from '../serviceContext';
 import { areBytesEqual } from './chunkCodec';
-import { CHUNK_LENGTH, runWithHandle } from './fileAccess';
+import { CHUNK_LENGTH } from './fileAccess';
 import type { StagedBackup } from './stageArchive';
 
 /** Compares digests, because the native hash is faster than a loop over the bytes in JavaScript. */

@@ -14,6 +14,7 @@ import {
 import type { ScryptParameters } from '../../domain/backup/scryptParameters';
 import { AppError } from '../../domain/errors';
 import { completeStep, createStageControl, type TaskControl } from '../../domain/progress';
+import { runWithHandle } from '../../platform/runWithHandle';
 import type { ServiceContext } from '../serviceContext';
 import {
   areBytesEqual,
@@ -22,7 +23,7 @@ import {
   getOverheadLength,
   type ChunkCodec,
 } from './chunkCodec';
-import { CHUNK_LENGTH, runWithHandle } from './fileAccess';
+import { CHUNK_LENGTH } from './fileAccess';
 
 type ContainerContext = Pick<ServiceContext, 'cipher' | 'fileStore'>;
 

@@ -8,18 +8,6 @@ export const CHUNK_LENGTH = BYTES_PER_MEGABYTE;
 /** Covers archive headers and the block size of the file system. */
 const FREE_SPACE_MARGIN = 10 * BYTES_PER_MEGABYTE;
 
-/** Closes `handle` however `task` ends. */
-export async function runWithHandle<Handle extends { close(): void }, Result>(
-  handle: Handle,
-  task: (handle: Handle) => Result | Promise<Result>,
-): Promise<Result> {
-  try {
-    return await task(handle);
-  } finally {
-    handle.close();
-  }
-}
-
 /** Throws `backupNeedsSpace`, with the amount that the user must free, unless `byteCount` more bytes fit. */
 export function assertBackupSpace(fileStore: FileStore, byteCount: number): void {
   const missingByteCount = byteCount + FREE_SPACE_MARGIN - fileStore.getFreeSpace();

@@ -1,6 +1,7 @@
 import { toCalendarDate } from '../../domain/calendarDate';
 import type { LanguageTag } from '../../domain/languages';
 import { formatDate } from '../../i18n/dates';
+import { runWithHandle } from '../../platform/runWithHandle';
 import { loadSheetJs } from '../../roster/sheetJs';
 import type { ServiceContext } from '../serviceContext';
 import { LOG_COLUMNS, type LogCell, type LogTable } from './logTable';
@@ -40,21 +41,16 @@ export async function writeCsv({ fileStore }: ServiceContext, table: LogTable, u
   const { t, language } = table.translator;
   const valueWords = listValueWords(language);
   const encoder = new TextEncoder();
-  const file = fileStore.openWriter(uri);
 
-  function writeRows(rows: LogCell[][]): void {
+  function encodeRows(rows: LogCell[][]): Uint8Array {
     const texts = rows.map((cells) => cells.map((cell) => formatCell(cell, valueWords)));
     const sheet = utils.aoa_to_sheet(texts, { dense: true });
-    file.writeBytes(
-      encoder.encode(utils.sheet_to_csv(sheet, { RS: LINE_END, forceQuotes: true }) + LINE_END),
-    );
+    return encoder.encode(utils.sheet_to_csv(sheet, { RS: LINE_END, forceQuotes: true }) + LINE_END);
   }
 
-  try {
+  await runWithHandle(fileStore.openWriter(uri), async (file) => {
     file.writeBytes(encoder.encode(BYTE_ORDER_MARK));
-    writeRows([LOG_COLUMNS.map(({ headerKey }) => t(headerKey))]);
-    await table.forEachChunk(CHUNK_SIZE, writeRows);
-  } finally {
-    file.close();
-  }
+    file.writeBytes(encodeRows([LOG_COLUMNS.map(({ headerKey }) => t(headerKey))]));
+    await table.forEachChunk(CHUNK_SIZE, (rows) => file.writeBytes(encodeRows(rows)));
+  });
 }

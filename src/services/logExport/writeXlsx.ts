@@ -1,6 +1,7 @@
 // SheetJS serializes a workbook in one synchronous call, which blocks for many seconds on a long log. So it
 // writes the workbook with only the header row, and the other rows are streamed into its worksheet.
 import { strFromU8, unzipSync, Zip, ZipDeflate, type Unzipped } from 'fflate';
+import { runWithHandle } from '../../platform/runWithHandle';
 import { escapeHtml } from '../../rendering/html/markup';
 import { loadSheetJs } from '../../roster/sheetJs';
 import type { ServiceContext } from '../serviceContext';
@@ -78,8 +79,7 @@ export async function writeXlsx({ fileStore }: ServiceContext, table: LogTable, 
   const { [SHEET_PATH]: sheetBytes, ...otherParts } = buildWorkbookParts(table);
   const { head, tail, dateStyleIndex } = splitSheetXml(strFromU8(sheetBytes), table.rowCount);
   const encoder = new TextEncoder();
-  const file = fileStore.openWriter(uri);
-  try {
+  await runWithHandle(fileStore.openWriter(uri), async (file) => {
     const zip = new Zip((error, bytes) => {
       if (error) throw error;
       file.writeBytes(bytes);
@@ -95,7 +95,5 @@ export async function writeXlsx({ fileStore }: ServiceContext, table: LogTable, 
     });
     sheetEntry.push(encoder.encode(tail), true);
     zip.end();
-  } finally {
-    file.close();
-  }
+  });
 }

@@ -1,6 +1,7 @@
 import type { PDFPageLeaf } from '@cantoo/pdf-lib';
 import { AppError } from '../../domain/errors';
 import type { FileStore } from '../../platform/fileStore';
+import { runWithHandle } from '../../platform/runWithHandle';
 import type { DrawnPage } from '../../rendering/pdf/drawPdfPage';
 import { createObjectWriter, encodeLatin1, formatReference } from '../../rendering/pdf/objectWriter';
 import { createNodeWriter, formatResources, type WriteNode } from '../../rendering/pdf/pdfNode';
@@ -36,8 +37,7 @@ export async function assemblePdf(
   { outputUri, pageCount }: { outputUri: string; pageCount: number },
   supplyPages: (addPages: AddPages) => Promise<void> | void,
 ): Promise<void> {
-  const file = fileStore.openWriter(outputUri);
-  try {
+  await runWithHandle(fileStore.openWriter(outputUri), async (file) => {
     const writer = createObjectWriter(file);
     const catalogNumber = writer.allocateNumber();
     const target: CopyTarget = { writer, pageTreeNumber: writer.allocateNumber(), images: [] };
@@ -62,9 +62,7 @@ export async function assemblePdf(
     );
     writer.writeObject(catalogNumber, `<</Type /Catalog /Pages ${formatReference(target.pageTreeNumber)}>>`);
     writer.writeTrailer(catalogNumber);
-  } finally {
-    file.close();
-  }
+  });
 }
 
 /** `pages` holds one page. */
