@@ -1,3 +1,5 @@
+import { createDataView } from './bytes';
+
 // A captured image declares no density, so other programs would print it at 72 dpi, four times too large.
 const INCHES_PER_METER = 39.3701;
 
@@ -12,10 +14,6 @@ const CRC32_POLYNOMIAL = 0xedb88320;
 const JFIF_IDENTIFIER = 0x4a464946;
 const JFIF_OFFSETS = { identifier: 6, unit: 13, densityX: 14, densityY: 16 };
 const JFIF_UNIT_INCH = 1;
-
-function createDataView(bytes: Uint8Array): DataView {
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-}
 
 function computeCrc32(bytes: Uint8Array): number {
   let crc = ~0;

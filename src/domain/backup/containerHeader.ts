@@ -1,4 +1,5 @@
 // docs/backup-format.md describes the layout. Integers are big-endian.
+import { createDataView } from '../bytes';
 import { AppError } from '../errors';
 import { BYTES_PER_MEGABYTE } from '../limits';
 import { createDamagedError } from './backupErrors';
@@ -39,7 +40,7 @@ export interface HeaderFields {
 /** Returns the bytes of the header that precede the password check. */
 export function encodeHeaderFields(fields: HeaderFields): Uint8Array {
   const bytes = new Uint8Array(HEADER_OFFSETS.passwordCheck);
-  const view = new DataView(bytes.buffer);
+  const view = createDataView(bytes);
   bytes.set(SIGNATURE);
   view.setUint16(HEADER_OFFSETS.version, BACKUP_FORMAT_VERSION);
   if (fields.scryptParameters) {
@@ -69,7 +70,7 @@ export function assertCompleteHeader(header: Uint8Array): void {
 
 /** Call it after verifying the checksum of `header`. Throws `backupNewerVersion` or `backupDamaged`. */
 export function parseHeaderFields(header: Uint8Array): HeaderFields {
-  const view = new DataView(header.buffer, header.byteOffset, header.length);
+  const view = createDataView(header);
   const version = view.getUint16(HEADER_OFFSETS.version);
   if (version > BACKUP_FORMAT_VERSION) {
     throw new AppError(

@@ -1,5 +1,6 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import { Unzlib, Zlib } from 'fflate';
+import { createDataView } from '../../domain/bytes';
 import type { Size } from '../../domain/geometry';
 import { yieldToEventLoop } from '../../domain/progress';
 import { createResource, type PdfNode, type PdfResource } from './pdfNode';
@@ -125,7 +126,7 @@ async function convertPng(bytes: Uint8Array, view: DataView): Promise<PdfNode | 
 
 /** Converts a JPG, or an 8-bit RGB or RGBA PNG. Returns null for any other kind, and throws if it is damaged. */
 export async function createImageObject(bytes: Uint8Array): Promise<PdfResource | null> {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  const view = createDataView(bytes);
   const node =
     view.getUint16(0) === JPEG_START_MARKER ? convertJpeg(bytes, view) : await convertPng(bytes, view);
   return node && createResource('XObject', node);

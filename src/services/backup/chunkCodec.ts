@@ -2,6 +2,7 @@ import { scryptAsync } from '@noble/hashes/scrypt.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import { CHECKSUM_LENGTH, type HeaderFields } from '../../domain/backup/containerHeader';
 import type { ScryptParameters } from '../../domain/backup/scryptParameters';
+import { areBytesEqual } from '../../domain/bytes';
 import { throwIfCancelled, type TaskControl } from '../../domain/progress';
 import type { Cipher } from '../../platform/cipher';
 
@@ -20,10 +21,6 @@ const SCRYPT_YIELD_INTERVAL_MS = 80;
 /** Returns the number of bytes that sealing adds to each chunk. */
 export function getOverheadLength({ scryptParameters }: HeaderFields): number {
   return scryptParameters ? NONCE_AND_TAG_LENGTH : CHECKSUM_LENGTH;
-}
-
-export function areBytesEqual(first: Uint8Array, second: Uint8Array): boolean {
-  return first.length === second.length && first.every((byte, index) => byte === second[index]);
 }
 
 /** The codec of a backup without a password. It appends a SHA-256 checksum. */

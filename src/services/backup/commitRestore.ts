@@ -5,12 +5,12 @@ import { listReferencedImagePaths } from '../../db/imageReferenceRepository';
 import { getSettings, updateSettings } from '../../db/settingsRepository';
 import { renameStagedImage, replaceWithStagedRows } from '../../db/stagingRepository';
 import { mergeRestoredSettings } from '../../domain/backup/manifest';
+import { areBytesEqual } from '../../domain/bytes';
 import { completeStep, yieldToEventLoop, type TaskControl } from '../../domain/progress';
 import { joinUri } from '../../platform/fileUris';
 import { runWithHandle } from '../../platform/runWithHandle';
 import { createImagePath } from '../images/imageDirectory';
 import type { ServiceContext } from '../serviceContext';
-import { areBytesEqual } from './chunkCodec';
 import { CHUNK_LENGTH } from './fileAccess';
 import type { StagedBackup } from './stageArchive';
 

@@ -12,17 +12,12 @@ import {
   type HeaderFields,
 } from '../../domain/backup/containerHeader';
 import type { ScryptParameters } from '../../domain/backup/scryptParameters';
+import { areBytesEqual } from '../../domain/bytes';
 import { AppError } from '../../domain/errors';
 import { completeStep, createStageControl, type TaskControl } from '../../domain/progress';
 import { runWithHandle } from '../../platform/runWithHandle';
 import type { ServiceContext } from '../serviceContext';
-import {
-  areBytesEqual,
-  createChecksumCodec,
-  createEncryptionCodec,
-  getOverheadLength,
-  type ChunkCodec,
-} from './chunkCodec';
+import { createChecksumCodec, createEncryptionCodec, getOverheadLength, type ChunkCodec } from './chunkCodec';
 import { CHUNK_LENGTH } from './fileAccess';
 
 type ContainerContext = Pick<ServiceContext, 'cipher' | 'fileStore'>;

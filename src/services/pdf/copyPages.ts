@@ -1,4 +1,5 @@
 import type { PDFObject, PDFPageLeaf, PDFRef, PDFStream } from '@cantoo/pdf-lib';
+import { areBytesEqual } from '../../domain/bytes';
 import { formatReference, type ObjectWriter } from '../../rendering/pdf/objectWriter';
 import { loadPdfLib } from './pdfPages';
 
@@ -7,15 +8,6 @@ export interface CopyTarget {
   pageTreeNumber: number;
   /** The images that the file holds so far. */
   images: { stream: PDFStream; objectNumber: number }[];
-}
-
-function areBytesEqual(first: Uint8Array, second: Uint8Array): boolean {
-  const { length } = first;
-  if (length !== second.length) return false;
-  for (let index = 0; index < length; index += 1) {
-    if (first[index] !== second[index]) return false;
-  }
-  return true;
 }
 
 /** Compares the alpha masks too: two signatures in one ink colour differ in nothing else. */
