@@ -1,6 +1,5 @@
 // Renders the brand mark to the icon and splash images in assets/.
-import { chromium } from '@playwright/test';
-import { getChromiumPath } from '../dev/server/chromium';
+import { launchChromium } from '../dev/server/chromium';
 import {
   BRAND_BACKGROUND,
   BRAND_MARK_SIZE,
@@ -38,7 +37,7 @@ function buildIconHtml(shapes: Shape[]): string {
 }
 
 async function writeIcons(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: getChromiumPath() });
+  const browser = await launchChromium();
   try {
     const page = await browser.newPage({ viewport: { width: IMAGE_SIZE, height: IMAGE_SIZE } });
     for (const [fileName, shapes] of Object.entries(SHAPES_BY_FILE_NAME)) {

@@ -1,6 +1,6 @@
 import { toTimeBounds, type DateRange } from '../domain/dateRange';
 import type { LogEntry } from '../domain/records';
-import type { Database, SqlValue } from './database';
+import type { Database, SqlFragment } from './database';
 import { toLogEntry, type LogEntryRow } from './logEntryRepository';
 
 export interface LogFilter {
@@ -19,7 +19,6 @@ export interface LogCounts {
   deliveredCount: number;
 }
 
-type SqlFragment = { sql: string; values: SqlValue[] };
 type SearchRow = Pick<LogEntryRow, 'id' | 'searchText'>;
 type LogCursor = Pick<LogEntry, 'issuedAt' | 'seqNo'>;
 
@@ -33,50 +32,53 @@ function buildSource({ range, terms, candidateIds }: LogFilter, cursor?: LogCurs
   const conditions: SqlFragment[] = [
     // With a single lower bound, SQLite seeks to the cursor instead of scanning from `startTime`.
     cursor
-      ? { sql: '(issuedAt, seqNo) > (?, ?)', values: [cursor.issuedAt, cursor.seqNo] }
-      : { sql: 'issuedAt >= ?', values: [startTime] },
-    { sql: 'issuedAt < ?', values: [endTime] },
+      ? { sql: '(issuedAt, seqNo) > (?, ?)', parameters: [cursor.issuedAt, cursor.seqNo] }
+      : { sql: 'issuedAt >= ?', parameters: [startTime] },
+    { sql: 'issuedAt < ?', parameters: [endTime] },
     // Unlike LIKE, `instr` has no wildcards.
-    ...terms.map((values) => ({ sql: `(${values.map(() => 'instr(searchText, ?)').join(' OR ')})`, values })),
+    ...terms.map((parameters) => ({
+      sql: `(${parameters.map(() => 'instr(searchText, ?)').join(' OR ')})`,
+      parameters,
+    })),
   ];
   if (candidateIds) {
     conditions.push({
       sql: 'id IN (SELECT value FROM json_each(?))',
-      values: [JSON.stringify(candidateIds)],
+      parameters: [JSON.stringify(candidateIds)],
     });
   }
   return {
     sql: `FROM logEntries WHERE ${conditions.map(({ sql }) => sql).join(' AND ')}`,
-    values: conditions.flatMap(({ values }) => values),
+    parameters: conditions.flatMap(({ parameters }) => parameters),
   };
 }
 
 export function hasLogEntries(database: Database, filter: LogFilter = ALL_LOG_ENTRIES): boolean {
-  const { sql, values } = buildSource(filter);
-  return database.selectFirstRow(`SELECT 1 ${sql} ${NEWEST_FIRST} LIMIT 1`, values) !== null;
+  const { sql, parameters } = buildSource(filter);
+  return database.selectFirstRow(`SELECT 1 ${sql} ${NEWEST_FIRST} LIMIT 1`, parameters) !== null;
 }
 
 export function countLogEntries(database: Database, filter: LogFilter): LogCounts {
-  const { sql, values } = buildSource(filter);
+  const { sql, parameters } = buildSource(filter);
   return database.selectRows<LogCounts>(
     `SELECT count(*) AS entryCount,
        count(*) FILTER (WHERE NOT voided) AS issuedCount,
        count(deliveredAt) FILTER (WHERE NOT voided) AS deliveredCount
      ${sql}`,
-    values,
+    parameters,
   )[0];
 }
 
 export function listNewestLogEntries(database: Database, filter: LogFilter, limit: number): LogEntry[] {
-  const { sql, values } = buildSource(filter);
+  const { sql, parameters } = buildSource(filter);
   return database
-    .selectRows<LogEntryRow>(`SELECT * ${sql} ${NEWEST_FIRST} LIMIT ?`, [...values, limit])
+    .selectRows<LogEntryRow>(`SELECT * ${sql} ${NEWEST_FIRST} LIMIT ?`, [...parameters, limit])
     .map(toLogEntry);
 }
 
 export function listNewestSearchRows(database: Database, filter: LogFilter, limit: number): SearchRow[] {
-  const { sql, values } = buildSource(filter);
-  return database.selectRows(`SELECT id, searchText ${sql} ${NEWEST_FIRST} LIMIT ?`, [...values, limit]);
+  const { sql, parameters } = buildSource(filter);
+  return database.selectRows(`SELECT id, searchText ${sql} ${NEWEST_FIRST} LIMIT ?`, [...parameters, limit]);
 }
 
 /** Lists oldest first, starting after `cursor` if there is one. */
@@ -85,8 +87,8 @@ export function listOldestLogEntries(
   filter: LogFilter,
   { cursor, limit }: { cursor?: LogCursor; limit: number },
 ): LogEntry[] {
-  const { sql, values } = buildSource(filter, cursor);
+  const { sql, parameters } = buildSource(filter, cursor);
   return database
-    .selectRows<LogEntryRow>(`SELECT * ${sql} ORDER BY issuedAt, seqNo LIMIT ?`, [...values, limit])
+    .selectRows<LogEntryRow>(`SELECT * ${sql} ORDER BY issuedAt, seqNo LIMIT ?`, [...parameters, limit])
     .map(toLogEntry);
 }

@@ -1,7 +1,7 @@
 import type { RelativeBox, Size } from './geometry';
 
 /** Clockwise degrees. */
-type Rotation = 0 | 90 | 180 | 270;
+export type Rotation = 0 | 90 | 180 | 270;
 
 export interface ImageCrop {
   rotation: Rotation;

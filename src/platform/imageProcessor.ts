@@ -6,6 +6,7 @@ import {
 } from 'expo-image-manipulator';
 import { AppError } from '../domain/errors';
 import type { RelativeBox, Size } from '../domain/geometry';
+import type { Rotation } from '../domain/imageCrop';
 import { getPixelCrop, limitImageSize } from './imageEditGeometry';
 import { createSerialQueue } from './serialQueue';
 import { toStorageError } from './storageErrors';
@@ -14,8 +15,7 @@ export type ImageFormat = 'png' | 'jpg';
 
 /** The steps apply in this order, after the EXIF orientation. */
 export interface ImageEdit {
-  /** Clockwise degrees. */
-  rotation?: 0 | 90 | 180 | 270;
+  rotation?: Rotation;
   crop?: RelativeBox;
   /** In pixels. A smaller image is not enlarged. */
   maxEdgeLength: number;
