@@ -5,7 +5,7 @@ import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/routes';
 import { findCertificateDetail } from '../../services/certificateDetail';
-import { CertificateDetailContent, type CertificateDetail } from './CertificateDetailContent';
+import { CertificateDetailContent } from './CertificateDetailContent';
 
 export function CertificateDetailScreen({ route }: ScreenProps<'CertificateDetail'>): ReactElement {
   const { certificateId, outcome } = route.params;
