@@ -87,6 +87,15 @@ test('the values of an earlier certificate become placeholders in a design that 
   expect(wording.body).toBe('{name} of {organization}, from {signerName}');
 });
 
+test('the Cyrillic name of an earlier recipient becomes a placeholder when it is typed in capitals', async () => {
+  const context = createTestContext();
+  issueCertificate(context.database, buildDraft({ values: buildValues({ name: 'Иван Петров' }) }), TEST_TIME);
+
+  const { wording } = await exportDesign(buildDesignWithBody('Награждается ИВАН ПЕТРОВ'), { context });
+
+  expect(wording.body).toBe('Награждается {name}');
+});
+
 test('built-in wording stays when it contains the name of the recipient', async () => {
   const design = createTemplateDesign(findBuiltInTemplate('dance'), 'en', 'a4');
 
