@@ -65,7 +65,12 @@ export async function loadBrowserAdapters(): Promise<PlatformAdapters> {
     clock: switchedClock,
     datePicker: { Calendar: BrowserCalendar, isDialog: false },
     directoryPicker: { pickDirectory: async () => createDownloadDirectory(fileStore) },
-    display: { keepScreenAwake: () => doNothing, allowLandscape: () => doNothing },
+    display: {
+      keepScreenAwake: () => doNothing,
+      allowLandscape: () => doNothing,
+      hideSplashScreen: doNothing,
+      setAppearance: doNothing,
+    },
     documentPicker: { pickDocument: () => chooseFile(fileStore, '') },
     fileStore,
     flagStore: deviceFlagStore,
