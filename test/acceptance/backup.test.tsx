@@ -4,8 +4,9 @@ import { createDiskFullError } from '../../src/platform/storageErrors';
 import { getBackupStatus } from '../../src/services/backup/backupStatus';
 import { createSourceDevice, createUsedDevice } from '../support/backup/backupContent';
 import { createBackupBytes } from '../support/backup/backupFiles';
-import { listCachePaths, readDeviceState } from '../support/backup/deviceState';
+import { readDeviceState } from '../support/backup/deviceState';
 import { createTestContext, type TestContext } from '../support/createTestContext';
+import { listCachePaths } from '../support/filePaths';
 import { renderApp } from '../support/renderApp';
 import { pressButton, openTab, enterText } from '../support/screenActions';
 

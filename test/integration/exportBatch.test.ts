@@ -12,6 +12,7 @@ import {
 import { readFakePdfPages } from '../fakes/fakePrinter';
 import { createTestContext, type TestContext } from '../support/createTestContext';
 import { buildDesign, buildRecipient, insertReadyBatch } from '../support/factories';
+import { listCachePaths } from '../support/filePaths';
 
 const { pdf: SEPARATE_PDFS, image: SEPARATE_IMAGES } = ATTACHMENT_OPTIONS;
 
@@ -47,10 +48,7 @@ async function readSeqNos(pdf: Uint8Array): Promise<number[]> {
 }
 
 function listRemainingFiles(): unknown[] {
-  return [
-    ...context.fileStore.listFilePaths(context.fileStore.getCacheUri('')),
-    ...context.directoryPicker.savedFiles,
-  ];
+  return [...listCachePaths(context), ...context.directoryPicker.savedFiles];
 }
 
 /** Returns a control that aborts at its `reportCount`-th progress report. */

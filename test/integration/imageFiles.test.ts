@@ -9,6 +9,7 @@ import { runStartupMaintenance } from '../../src/services/startupMaintenance';
 import { buildDesignWithAsset, buildImageArtwork } from '../support/assetFactories';
 import { createTestContext, type TestContext } from '../support/createTestContext';
 import { buildDesign } from '../support/factories';
+import { listCachePaths } from '../support/filePaths';
 import { buildImageBytes } from '../support/imageBytes';
 import { TEST_TIME } from '../support/testTime';
 
@@ -24,10 +25,6 @@ function importPhoto(bytes: Uint8Array) {
 
 function listStoredImages(): string[] {
   return context.fileStore.listNames(context.fileStore.getDocumentUri('images'));
-}
-
-function listCachedFiles(): string[] {
-  return context.fileStore.listFilePaths(context.fileStore.getCacheUri(''));
 }
 
 beforeEach(() => {
@@ -75,7 +72,7 @@ describe('importImage', () => {
   test('leaves no temporary file after a success', async () => {
     await importPhoto(PNG_BYTES);
 
-    expect(listCachedFiles()).toEqual([]);
+    expect(listCachePaths(context)).toEqual([]);
   });
 
   test('leaves no file after a failed write', async () => {
@@ -83,7 +80,7 @@ describe('importImage', () => {
 
     await expect(importPhoto(PNG_BYTES)).rejects.toThrow();
 
-    expect([...listCachedFiles(), ...listStoredImages()]).toEqual([]);
+    expect([...listCachePaths(context), ...listStoredImages()]).toEqual([]);
   });
 
   test('resolves to null on cancellation', async () => {

@@ -7,10 +7,11 @@ import { createBackup } from '../../../src/services/backup/createBackup';
 import { issueCertificate } from '../../../src/services/issueCertificate';
 import { createSourceDevice } from '../../support/backup/backupContent';
 import { createBackupBytes, PASSWORD, readEntries, restoreBytes } from '../../support/backup/backupFiles';
-import { listCachePaths, listTableNames, readDeviceState } from '../../support/backup/deviceState';
+import { listTableNames, readDeviceState } from '../../support/backup/deviceState';
 import { createTestContext } from '../../support/createTestContext';
 import { createTestDatabase } from '../../support/createTestDatabase';
 import { buildDraft, insertReadyBatch } from '../../support/factories';
+import { listCachePaths } from '../../support/filePaths';
 import { TEST_TIME } from '../../support/testTime';
 
 describe('schema coverage', () => {

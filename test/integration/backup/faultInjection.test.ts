@@ -3,9 +3,10 @@ import { createBackup } from '../../../src/services/backup/createBackup';
 import type * as StartupMaintenance from '../../../src/services/startupMaintenance';
 import { createSourceDevice, createUsedDevice } from '../../support/backup/backupContent';
 import { createBackupBytes, PASSWORD, restoreBytes } from '../../support/backup/backupFiles';
-import { listCachePaths, listDocumentPaths, readDeviceState } from '../../support/backup/deviceState';
+import { readDeviceState } from '../../support/backup/deviceState';
 import { interceptOperations } from '../../support/backup/interceptOperations';
 import type { TestContext } from '../../support/createTestContext';
+import { listCachePaths, listDocumentPaths } from '../../support/filePaths';
 
 /** After a `failure` the next operation works again. After a `kill` none does, so no clean-up code has an effect. */
 type FaultKind = 'failure' | 'kill';

@@ -6,9 +6,10 @@ import { unzipSync } from 'fflate';
 import { createSqlJsConnection } from '../../../dev/fakes/sqlJsConnection';
 import type { Database } from '../../../src/db/database';
 import { PASSWORD, restoreBytes } from '../../support/backup/backupFiles';
-import { listDocumentPaths, readTables } from '../../support/backup/deviceState';
+import { readTables } from '../../support/backup/deviceState';
 import { createTestContext } from '../../support/createTestContext';
 import { createTestDatabase } from '../../support/createTestDatabase';
+import { listDocumentPaths } from '../../support/filePaths';
 import { getSqlJs } from '../../support/sqlJs';
 
 const FIXTURE_DIRECTORY = path.resolve(__dirname, '../../fixtures/backups/v1');

@@ -11,8 +11,9 @@ import {
   wrapPayload,
   type ArchiveEntries,
 } from '../../support/backup/backupFiles';
-import { listCachePaths, readDeviceState } from '../../support/backup/deviceState';
+import { readDeviceState } from '../../support/backup/deviceState';
 import type { TestContext } from '../../support/createTestContext';
+import { listCachePaths } from '../../support/filePaths';
 
 let entries: ArchiveEntries;
 let target: TestContext;

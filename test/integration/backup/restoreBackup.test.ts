@@ -10,9 +10,10 @@ import { issueCertificate } from '../../../src/services/issueCertificate';
 import { createHtmlBuilder } from '../../../src/services/pdf/htmlBuilder';
 import { createSourceDevice, createUsedDevice, FORM_PATH } from '../../support/backup/backupContent';
 import { createBackupBytes, PASSWORD, restoreBytes } from '../../support/backup/backupFiles';
-import { listCachePaths, listDocumentPaths, readDeviceState } from '../../support/backup/deviceState';
+import { readDeviceState } from '../../support/backup/deviceState';
 import { createTestContext, type TestContext } from '../../support/createTestContext';
 import { buildDesign, buildDraft, insertReadyBatch } from '../../support/factories';
+import { listCachePaths, listDocumentPaths } from '../../support/filePaths';
 import { TEST_TIME } from '../../support/testTime';
 
 async function transferData(

@@ -2,6 +2,7 @@ import { ALL_LOG_ENTRIES } from '../../../src/db/logQueryRepository';
 import { updateSettings } from '../../../src/db/settingsRepository';
 import type { Progress } from '../../../src/domain/progress';
 import { exportLog, LOG_FORMATS, planLogExport } from '../../../src/services/exportLog';
+import { listCachePaths } from '../../support/filePaths';
 import { buildExportRequest, createLogContext, listExportedSerials } from '../../support/logExports';
 import { TEST_TIME } from '../../support/testTime';
 
@@ -31,7 +32,7 @@ describe.each(LOG_FORMATS)('%s', (format) => {
     const result = exportLog(context, buildExportRequest(format), { signal: controller.signal, onProgress });
 
     await expect(result).rejects.toMatchObject({ code: 'cancelled' });
-    expect(context.fileStore.listFilePaths(context.fileStore.getCacheUri(''))).toEqual([]);
+    expect(listCachePaths(context)).toEqual([]);
   });
 
   test('reports a full disk', async () => {

@@ -10,6 +10,7 @@ import { markDelivered } from '../../../src/services/deliveryStatus';
 import { createDraftBatch } from '../../../src/services/draftBatch';
 import { saveDraftRoster } from '../../../src/services/draftRoster';
 import { issueCertificate } from '../../../src/services/issueCertificate';
+import { buildSeal } from '../assetFactories';
 import { createTestContext, type TestContext } from '../createTestContext';
 import { buildDesign, buildDraft, buildDraftValues, insertReadyBatch } from '../factories';
 import { buildImageBytes } from '../imageBytes';
@@ -54,13 +55,7 @@ export function createSourceDevice(context: TestContext = createTestContext()): 
   const { database } = context;
   const color = '#C1272D';
   const slots = {
-    seal: insertSlotAsset(context, 'seal', {
-      kind: 'seal',
-      shape: 'round',
-      lines: ['RIVERSIDE', '2027', ''],
-      color,
-      border: 'double',
-    }),
+    seal: insertSlotAsset(context, 'seal', buildSeal()),
     logo: insertSlotAsset(context, 'logo', { kind: 'image', image: writeImage(context, 'images/logo.png') }),
     signature: insertSlotAsset(context, 'signature', {
       kind: 'ink',

@@ -30,11 +30,3 @@ export function readDeviceState({ database, fileStore }: TestContext): Record<st
   });
   return JSON.parse(json);
 }
-
-export function listCachePaths({ fileStore }: TestContext): string[] {
-  return fileStore.listFilePaths(fileStore.getCacheUri(''));
-}
-
-export function listDocumentPaths({ fileStore }: TestContext): string[] {
-  return fileStore.listFilePaths(fileStore.getDocumentUri(''));
-}
