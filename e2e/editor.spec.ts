@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import type { Point } from '../src/domain/geometry';
 import { expect, openApp, reloadApp, test } from './support';
 import {
   getButton,
@@ -10,9 +11,18 @@ import {
   tapCanvasText,
 } from './support/editor';
 
-async function getNameCenter(page: Page): Promise<{ x: number; y: number }> {
+async function getNameCenter(page: Page): Promise<Point> {
   const { x, y } = await getCenter(getCanvasText(page, 'name'));
   return { x: Math.round(x), y: Math.round(y) };
+}
+
+/** Drags the name up and slightly to the right, and returns its centre before and after. */
+async function dragName(page: Page): Promise<{ start: Point; end: Point }> {
+  const start = await getNameCenter(page);
+  await startDrag(page, page.getByTestId('draggable-box'), 4, -40);
+  await page.mouse.up();
+  await expect.poll(async () => (await getNameCenter(page)).y).toBeLessThan(start.y - 25);
+  return { start, end: await getNameCenter(page) };
 }
 
 test.beforeEach(async ({ page }) => {
@@ -21,25 +31,32 @@ test.beforeEach(async ({ page }) => {
   await getInput(page, 'Recipient name').fill('Amara Okafor');
 });
 
-test('a drag snaps to the centre, is one undo step, and survives a restart', async ({ page }) => {
-  const start = await getNameCenter(page);
+test('a drag snaps to the centre', async ({ page }) => {
+  const { start, end } = await dragName(page);
 
-  await startDrag(page, page.getByTestId('draggable-box'), 4, -40);
-  await page.mouse.up();
-  await expect.poll(async () => (await getNameCenter(page)).y).toBeLessThan(start.y - 25);
-  const moved = await getNameCenter(page);
-  expect(moved.x).toBe(start.x);
+  expect(end.x).toBe(start.x);
+});
+
+test('a drag is one step of Undo and Redo', async ({ page }) => {
+  const { start, end } = await dragName(page);
 
   await getButton(page, 'Undo').click();
   await expect.poll(() => getNameCenter(page)).toEqual(start);
+
   await getButton(page, 'Redo').click();
+  await expect.poll(() => getNameCenter(page)).toEqual(end);
+});
+
+test('a draft keeps its text and positions across a restart', async ({ page }) => {
+  const { end } = await dragName(page);
 
   // The preview reports this event as a change of AppState.
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await reloadApp(page);
   await page.getByRole('button', { name: /Achievement/ }).click();
+
   await expect(getInput(page, 'Recipient name')).toHaveValue('Amara Okafor');
-  await expect.poll(() => getNameCenter(page)).toEqual(moved);
+  await expect.poll(() => getNameCenter(page)).toEqual(end);
 });
 
 test('a tap on the canvas focuses the field, and a chip inserts at its cursor', async ({ page }) => {

@@ -78,7 +78,7 @@ describe('importImage', () => {
   test('leaves no file after a failed write', async () => {
     context.fileStore.failNextWrite(/documents\/images/);
 
-    await expect(importPhoto(PNG_BYTES)).rejects.toThrow();
+    await expect(importPhoto(PNG_BYTES)).rejects.toMatchObject({ code: 'diskFull' });
 
     expect([...listCachePaths(context), ...listStoredImages()]).toEqual([]);
   });

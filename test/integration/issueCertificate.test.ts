@@ -50,7 +50,9 @@ describe('issueCertificate', () => {
       const { database, connection } = createTestContext();
       connection.failNextWrite(new RegExp(`INTO ${tableName}`));
 
-      expect(() => issueCertificate(database, buildDraft(), TEST_TIME)).toThrow();
+      expect(() => issueCertificate(database, buildDraft(), TEST_TIME)).toThrow(
+        expect.objectContaining({ code: 'diskFull' }),
+      );
 
       expect(
         database.selectRows(

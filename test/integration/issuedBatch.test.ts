@@ -60,7 +60,9 @@ describe('addRecipient', () => {
     const { database, connection, batchId } = createBatchFixture(1);
     connection.failNextWrite(/logEntries/);
 
-    expect(() => addRecipient(database, batchId, recipient, TEST_TIME)).toThrow();
+    expect(() => addRecipient(database, batchId, recipient, TEST_TIME)).toThrow(
+      expect.objectContaining({ code: 'diskFull' }),
+    );
     expect(getBatchCounts(database, batchId).recipientCount).toBe(1);
   });
 });

@@ -76,10 +76,32 @@ describe('orderEntries', () => {
     expect(orderNames([['Ben'], ['Ann'], ['Ben']], 'name')).toEqual(['Ann', 'Ben', 'Ben']);
   });
 
-  test('sorts groups by number, keeps the list order within one, and ends with those without a group', () => {
-    const rows = [['Ann'], ['Ben', 'Year 10'], ['Zoe', 'Year 2'], ['Eva', 'Year 2']];
+  test('sorts groups by number', () => {
+    expect(
+      orderNames(
+        [
+          ['Ben', 'Year 10'],
+          ['Zoe', 'Year 2'],
+        ],
+        'group',
+      ),
+    ).toEqual(['Zoe', 'Ben']);
+  });
 
-    expect(orderNames(rows, 'group')).toEqual(['Zoe', 'Eva', 'Ben', 'Ann']);
+  test('keeps the list order within a group', () => {
+    expect(
+      orderNames(
+        [
+          ['Zoe', 'Year 2'],
+          ['Eva', 'Year 2'],
+        ],
+        'group',
+      ),
+    ).toEqual(['Zoe', 'Eva']);
+  });
+
+  test('puts recipients without a group last', () => {
+    expect(orderNames([['Ann'], ['Ben', 'Year 10']], 'group')).toEqual(['Ben', 'Ann']);
   });
 
   test('ignores case and accents in a list that is too long for the collator', () => {
