@@ -1,3 +1,4 @@
+import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { emulateDevice } from './devices';
@@ -42,4 +43,11 @@ export async function saveScreenshotVariants(page: Page, name: string): Promise<
   }
   await emulateDevice(page, 'phone');
   await waitUntilSettled(page);
+}
+
+/** Writes a file that the app exported to `screenshots/<fileName>`. */
+export async function saveExportedFile(fileName: string, bytes: Uint8Array): Promise<void> {
+  const filePath = path.join(OUTPUT_DIRECTORY, fileName);
+  await mkdir(path.dirname(filePath), { recursive: true });
+  await writeFile(filePath, bytes);
 }

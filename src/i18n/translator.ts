@@ -31,6 +31,9 @@ export function createTranslator(language: LanguageTag): Translator {
   const i18n = new I18n({ [language]: loadLocale(language).app }, { locale: language });
   const getPluralCategory = pluralRules[language === 'zh-Hans' || language === 'zh-Hant' ? 'zh' : language];
   i18n.pluralization.register(language, (_, count) => [getPluralCategory(count), 'other']);
+  // The default replaces one placeholder after another, and would also replace one inside a user's text.
+  i18n.interpolate = (_, text, values) =>
+    text.replace(/%\{(\w+)\}/g, (_, name: string) => String(values[name]));
 
   return {
     language,

@@ -74,7 +74,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.tabBar,
   },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: 68,
     maxWidth: 160,
     minHeight: SIZES.control,
     alignItems: 'center',
