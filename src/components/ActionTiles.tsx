@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING, useColors } from '../theme';
 import { AppText } from './AppText';
 import { useCardStyle } from './Card';
@@ -15,6 +15,17 @@ export interface TileAction {
 }
 
 const ICON_SIZE = 24;
+const MIN_TILE_WIDTH = 60;
+/** The average advance of a letter in a label, in points. */
+const CHARACTER_WIDTH = 6.6;
+
+/** Without a flex basis, Yoga gives a view whose children grow the whole width of its row. */
+function estimatePairWidth(pair: TileAction[], fontScale: number): number {
+  const tileWidths = pair.map(({ label }) =>
+    Math.max(MIN_TILE_WIDTH, label.length * CHARACTER_WIDTH * fontScale + SPACING.md),
+  );
+  return tileWidths.reduce((sum, width) => sum + SPACING.sm + width);
+}
 
 function ActionTile({ icon, label, onPress, isBusy, isDisabled }: TileAction): ReactElement {
   const cardStyle = useCardStyle();
@@ -43,13 +54,17 @@ function ActionTile({ icon, label, onPress, isBusy, isDisabled }: TileAction): R
 
 /** A row of icon tiles. They wrap in pairs when their labels need the space, so that four form a grid. */
 export function ActionTiles({ actions }: { actions: TileAction[] }): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const pairs = Array.from({ length: Math.ceil(actions.length / 2) }, (_, index) =>
     actions.slice(2 * index, 2 * index + 2),
   );
   return (
     <View style={styles.row}>
       {pairs.map((pair, index) => (
-        <View key={index} style={[styles.pair, { flexGrow: pair.length }]}>
+        <View
+          key={index}
+          style={[styles.pair, { flexGrow: pair.length, flexBasis: estimatePairWidth(pair, fontScale) }]}
+        >
           {pair.map((action) => (
             <ActionTile key={action.icon} {...action} />
           ))}
@@ -65,7 +80,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 60,
+    minWidth: MIN_TILE_WIDTH,
     alignItems: 'center',
     gap: 6,
     paddingVertical: SPACING.md,
