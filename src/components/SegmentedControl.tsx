@@ -31,17 +31,18 @@ export function SegmentedControl<Value extends string | number>({
             role={role}
             {...selectionProps}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={styles.touchTarget}
           >
-            {isSelected && <View style={styles.highlight} />}
-            <AppText
-              variant="labelStrong"
-              tone={isSelected ? 'accent' : 'secondary'}
-              isCentered
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            >
-              {option.label}
-            </AppText>
+            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+              <AppText
+                variant="labelStrong"
+                tone={isSelected ? 'accent' : 'secondary'}
+                isCentered
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              >
+                {option.label}
+              </AppText>
+            </View>
           </PressableSurface>
         );
       })}
@@ -56,22 +57,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.control,
     backgroundColor: colors.segmentTrack,
   },
-  segment: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minHeight: SIZES.touchTarget,
-    justifyContent: 'center',
-    padding: SPACING.xs,
-  },
-  // If it grew instead, Yoga would give a segment with a wrapped label all the height of the screen.
-  highlight: {
-    position: 'absolute',
-    top: SPACING.xs,
-    bottom: SPACING.xs,
-    start: 0,
-    end: 0,
-    borderRadius: RADII.tile,
-    backgroundColor: colors.selectedSegment,
-    boxShadow: colors.segmentShadow,
-  },
+  touchTarget: { flexGrow: 1, flexShrink: 1, minHeight: SIZES.touchTarget, paddingVertical: SPACING.xs },
+  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.xs, borderRadius: RADII.tile },
+  selectedSegment: { backgroundColor: colors.selectedSegment, boxShadow: colors.segmentShadow },
 }));
