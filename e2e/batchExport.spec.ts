@@ -5,7 +5,7 @@ import type { SealArtwork } from '../src/domain/assets';
 import { EMPTY_SLOTS } from '../src/domain/design';
 import { FRAME_ID } from '../src/domain/designOptions';
 import type { RecipientFields } from '../src/domain/records';
-import { buildDesign, buildRecipient, buildRecipients } from '../test/support/factories';
+import { buildDesign, buildRecipients } from '../test/support/factories';
 import { captureDownload, expect, readPdfText, test } from './support';
 import { getButton } from './support/editor';
 import { createPhoto, measureImageDifference, rasterizePdfPage } from './support/exportedImages';

@@ -83,3 +83,16 @@ test('Batch export', async ({ page }) => {
   await page.getByRole('alert').waitFor();
   await saveScreenshot(page, 'batch-export-disk-full');
 });
+
+test('a certificate whose batch was deleted', async ({ page }) => {
+  await openStoredBatch(page, { recipients: buildSampleRecipients(1, '', 0) });
+  await getButton(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Log' }).click();
+  await page.getByRole('button', { name: 'Amara Okafor' }).click();
+  await getButton(page, 'Spring awards').click();
+  await getButton(page, 'More').click();
+  await page.getByRole('button', { name: 'Delete batch' }).click();
+  await page.getByRole('dialog', { name: '?' }).getByRole('button', { name: 'Delete' }).click();
+  await getButton(page, 'Go back').waitFor();
+  await saveScreenshot(page, 'certificate-deleted');
+});
