@@ -36,6 +36,21 @@ test('the version 1 fixture with a form opens with its image stored', async () =
   expect(context.fileStore.hasFile(context.fileStore.getDocumentUri(image.path))).toBe(true);
 });
 
+test('opening a file from the iOS inbox empties the inbox, which cannot be deleted', async () => {
+  const context = createTestContext();
+  const { fileStore } = context;
+  const inboxUri = fileStore.getDocumentUri('Inbox');
+  const uri = fileStore.getDocumentUri('Inbox/Parish baptism.cftemplate');
+  fileStore.writeBytes(uri, Buffer.from(FRAME_FILE));
+  jest.spyOn(fileStore, 'deleteDirectory').mockImplementation((directoryUri) => {
+    if (directoryUri === inboxUri) throw new Error('Operation not permitted');
+  });
+
+  await openTemplateFile(context, { uri });
+
+  expect(fileStore.listNames(inboxUri)).toEqual([]);
+});
+
 test('a hidden title takes the name of the template', async () => {
   const { design } = await openTemplateContent(createTestContext(), FORM_FILE);
 

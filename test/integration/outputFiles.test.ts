@@ -80,6 +80,7 @@ test('start-up maintenance deletes the exports and unfinished work of an earlier
   await createFileAtMinute(0);
   context.fileStore.writeBytes(context.fileStore.getCacheUri('scratch/abandoned/chunk.pdf'), CONTENT);
   context.fileStore.writeBytes(context.fileStore.getCacheUri('Print/abandoned.pdf'), CONTENT);
+  context.fileStore.writeBytes(context.fileStore.getCacheUri('scans/abandoned.jpg'), CONTENT);
 
   await runStartupMaintenance(context);
 
