@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
+import { wrapTimersInAct } from './support/timers';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
@@ -21,3 +22,5 @@ globalThis.Buffer = nodeBuffer;
 
 // A screen is loaded, and so transformed, on its first use, which can exceed the default timeout of one second.
 configure({ asyncUtilTimeout: 15_000 });
+
+wrapTimersInAct();

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { listEditorDrafts } from '../../src/services/editorDrafts';
 import { issueCertificate } from '../../src/services/issueCertificate';
@@ -82,8 +82,10 @@ test('a double tap saves once', async () => {
   await startCertificate();
   const saveButton = screen.getByRole('button', { name: 'Save certificate' });
 
-  fireEvent.press(saveButton);
-  fireEvent.press(saveButton);
+  await act(async () => {
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+  });
 
   expect(await screen.findByText('Certificate saved')).toBeOnTheScreen();
   expect(listLogEntries(context)).toHaveLength(1);

@@ -1,8 +1,10 @@
 import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
+import { runWithPausedTimers } from './timers';
 
 async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  await runWithPausedTimers(() => fireEventAsync.press(control));
 }
 
 export function pressButton(name: string | RegExp): Promise<void> {
