@@ -36,5 +36,6 @@ export function findDamage(row: RosterRow, { columns }: FieldMap, name: string):
   if (row.isFixed) return null;
   if (MOJIBAKE.test(usedText) || LOST_CHARACTERS.test(name)) return 'garbledText';
   if (usedCells.some((cell) => UNCLOSED_QUOTE.test(cell))) return 'unclosedQuote';
-  return SUMMARY_LABEL.test(name) ? 'summaryRow' : null;
+  // A name that is joined from two columns can have the count before the label.
+  return SUMMARY_LABEL.test(name.replace(/^\d+ /, '')) ? 'summaryRow' : null;
 }

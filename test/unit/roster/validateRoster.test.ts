@@ -23,6 +23,12 @@ test.each([
   expect(invalidRows).toEqual([{ rowNumber: 3, reason }]);
 });
 
+test('a total under the last name and the first name is no recipient', () => {
+  const { invalidRows } = importRoster('Surname,Forename\nLee,Ann\nFox,Bo\nTotal,2');
+
+  expect(invalidRows).toEqual([{ rowNumber: 4, reason: 'summaryRow' }]);
+});
+
 test('a note in a column without a header is no shifted row', () => {
   expect(importRoster('Name,Class,\nAnn Lee,4A,late\nBo Fox,4A,\nCy Day,4B,').invalidRows).toEqual([]);
 });
