@@ -25,3 +25,8 @@ export function fillPlaceholders(text: string, values: PlaceholderValues): strin
     (placeholder, name: string) => findPlaceholderValue(values, name) ?? placeholder,
   );
 }
+
+/** Keeps the column names, so that their placeholders stay known and fill as empty. */
+export function clearColumnValues(extra: Record<string, string>): Record<string, string> {
+  return Object.fromEntries(Object.keys(extra).map((columnName) => [columnName, '']));
+}

@@ -1,8 +1,15 @@
 import type { CertificateDesign, FieldValues } from '../domain/design';
 import type { FieldId, ValueFieldId } from '../domain/designOptions';
-import { fillPlaceholders, indexPlaceholderValues, type PlaceholderValues } from '../domain/placeholders';
+import {
+  clearColumnValues,
+  fillPlaceholders,
+  indexPlaceholderValues,
+  type PlaceholderValues,
+} from '../domain/placeholders';
 import { normalizeLine } from '../domain/text';
 import { formatCertificateDate } from '../i18n/dates';
+
+const TITLE_FIELD_IDS = ['title', 'subtitle'] as const;
 
 function getValueTexts(design: CertificateDesign, values: FieldValues): Record<ValueFieldId, string> {
   const { name, group, organization, signerName, serial } = values;
@@ -34,9 +41,35 @@ export function getFieldTexts(design: CertificateDesign, values: FieldValues): R
   };
 }
 
-/** Returns the title for lists and the log. A subtitle that starts in lowercase ("of Merit") continues the title. */
+function hasColumnPlaceholder(text: string, { extra }: FieldValues): boolean {
+  return fillPlaceholders(text, indexPlaceholderValues(Object.entries(extra))) !== text;
+}
+
+function joinTitles(titles: string[]): string {
+  return normalizeLine(titles.filter(Boolean).join(' – '));
+}
+
+/**
+ * Returns the title for lists and the log. The subtitle is part of it if it starts in lowercase ("of Merit") or
+ * comes from a roster column ("{Award}").
+ */
 export function getDocTitle(design: CertificateDesign, values: FieldValues): string {
   const { title, subtitle } = getFieldTexts(design, values);
-  const isContinued = title === '' || /^\p{Ll}/u.test(subtitle);
-  return normalizeLine(isContinued ? `${title} ${subtitle}` : title);
+  if (title === '' || /^\p{Ll}/u.test(subtitle)) return normalizeLine(`${title} ${subtitle}`);
+  return joinTitles(hasColumnPlaceholder(design.wording.subtitle, values) ? [title, subtitle] : [title]);
+}
+
+/** Returns the document title without the recipient's values of the roster columns. */
+export function getGenericDocTitle(design: CertificateDesign, values: FieldValues): string {
+  return getDocTitle(design, { ...values, extra: clearColumnValues(values.extra) });
+}
+
+/** Returns those of the title and the subtitle that come from a roster column, or the empty string. */
+export function getAwardTitle(design: CertificateDesign, values: FieldValues): string {
+  const texts = getFieldTexts(design, values);
+  return joinTitles(
+    TITLE_FIELD_IDS.filter((fieldId) => hasColumnPlaceholder(design.wording[fieldId], values)).map(
+      (fieldId) => texts[fieldId],
+    ),
+  );
 }

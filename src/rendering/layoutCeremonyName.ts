@@ -4,15 +4,17 @@ import { fitText } from './text/fitText';
 import { placeText } from './text/placeText';
 import type { FittedText, TextStyle } from './text/textStyle';
 
-type CeremonyFields = Record<'name' | 'group', string>;
+type CeremonyFields = Record<'name' | 'caption', string>;
 
 const MAX_NAME_FONT_SIZE = 240;
 const MIN_FONT_SIZE = 16;
 // These are fractions of the shorter side and of the height of the space.
-const GROUP_FONT_SIZE_FRACTION = 0.1;
-const MAX_GROUP_HEIGHT_FRACTION = 0.25;
-const MAX_GROUP_FONT_SIZE = 48;
-const GROUP_GAP = 8;
+const CAPTION_FONT_SIZE_FRACTION = 0.1;
+const MAX_CAPTION_HEIGHT_FRACTION = 0.3;
+const MAX_CAPTION_FONT_SIZE = 48;
+/** Makes a long award title shrink, so that the name stays dominant. */
+const MAX_CAPTION_HEIGHT_EM = 3;
+const CAPTION_GAP = 8;
 
 const BASE_STYLE = {
   minFontSize: MIN_FONT_SIZE,
@@ -28,7 +30,7 @@ function fitName(name: string, style: TextStyle, space: Size): FittedText {
   return stacked.fontSize > wrapped.fontSize ? stacked : wrapped;
 }
 
-/** Centres the name in `space`, on as many lines as make it largest, with the group beneath it. */
+/** Centres the name in `space`, on as many lines as make it largest, with the caption beneath it. */
 export function layoutCeremonyName(texts: CeremonyFields, colors: CeremonyFields, space: Size): TextLine[] {
   const { width, height } = space;
   const nameStyle: TextStyle = {
@@ -38,19 +40,23 @@ export function layoutCeremonyName(texts: CeremonyFields, colors: CeremonyFields
     flow: 'paragraph',
     color: colors.name,
   };
-  const groupStyle: TextStyle = {
+  const captionStyle: TextStyle = {
     ...BASE_STYLE,
     fontId: 'montserrat',
-    fontSize: Math.min(Math.min(width, height) * GROUP_FONT_SIZE_FRACTION, MAX_GROUP_FONT_SIZE),
-    flow: 'heading',
-    color: colors.group,
+    fontSize: Math.min(Math.min(width, height) * CAPTION_FONT_SIZE_FRACTION, MAX_CAPTION_FONT_SIZE),
+    flow: 'paragraph',
+    color: colors.caption,
   };
-  const group = fitText(texts.group, groupStyle, { width, height: height * MAX_GROUP_HEIGHT_FRACTION });
-  const name = fitName(texts.name, nameStyle, { width, height: height - GROUP_GAP - group.height });
-  const nameY = (height - name.height - GROUP_GAP - group.height) / 2;
-  const groupY = nameY + name.height + GROUP_GAP;
+  const maxCaptionHeight = Math.min(
+    height * MAX_CAPTION_HEIGHT_FRACTION,
+    captionStyle.fontSize * MAX_CAPTION_HEIGHT_EM,
+  );
+  const caption = fitText(texts.caption, captionStyle, { width, height: maxCaptionHeight });
+  const name = fitName(texts.name, nameStyle, { width, height: height - CAPTION_GAP - caption.height });
+  const nameY = (height - name.height - CAPTION_GAP - caption.height) / 2;
+  const captionY = nameY + name.height + CAPTION_GAP;
   return [
     ...placeText(name, nameStyle, { x: 0, y: nameY, width, height: name.height }),
-    ...placeText(group, groupStyle, { x: 0, y: groupY, width, height: group.height }),
+    ...placeText(caption, captionStyle, { x: 0, y: captionY, width, height: caption.height }),
   ];
 }

@@ -10,8 +10,10 @@ import type { Paper } from '../domain/designOptions';
 import type { EditorContent, EditorDraft, EditorParams, EditorTarget } from '../domain/editorDraft';
 import { generateId } from '../domain/ids';
 import type { LanguageTag } from '../domain/languages';
+import { clearColumnValues } from '../domain/placeholders';
 import { getPrefilledOrganization } from '../domain/settings';
 import type { PreviewSource } from '../editing/preview';
+import { getGenericDocTitle } from '../rendering/fieldTexts';
 import { getBatchSampleRecipient, listBatchPlaceholders } from './draftBatch';
 import { findTargetSerial } from './editorDrafts';
 import { previewSerial } from './serials';
@@ -91,11 +93,11 @@ function readCertificate(
   if (params.mode === 'correct')
     return { draftId: id, target: params, title, initialContent: { design, values } };
   // The extra columns describe the earlier recipient.
-  const emptyExtra = Object.fromEntries(Object.keys(extra).map((columnName) => [columnName, '']));
+  const emptyExtra = clearColumnValues(extra);
   return {
     draftId: generateId(),
     target: { mode: 'newCertificate', templateId },
-    title,
+    title: getGenericDocTitle(design, certificate) || title,
     initialContent: { design, values: { ...values, name: '', date: toCalendarDate(now), extra: emptyExtra } },
   };
 }

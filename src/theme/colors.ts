@@ -121,5 +121,5 @@ export const CEREMONY_COLORS = {
   backgroundCenter: '#312E81',
   backgroundEdge: '#0F172A',
   name: '#FFFFFF',
-  group: '#EBCB7F',
+  caption: '#EBCB7F',
 } as const;

@@ -116,8 +116,8 @@ test.each([
   ['portrait', { width: 358, height: 620 }, ['Noah', 'Becker', '4B']],
 ])('layoutCeremonyName chooses the line breaks that make the name largest in %s', (_, space, expected) => {
   const lines = layoutCeremonyName(
-    { name: 'Noah Becker', group: '4B' },
-    { name: '#FFFFFF', group: '#FFFFFF' },
+    { name: 'Noah Becker', caption: '4B' },
+    { name: '#FFFFFF', caption: '#FFFFFF' },
     space,
   );
 

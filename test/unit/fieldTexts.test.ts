@@ -1,5 +1,10 @@
 import fc from 'fast-check';
-import { getDocTitle, getFieldTexts } from '../../src/rendering/fieldTexts';
+import {
+  getAwardTitle,
+  getDocTitle,
+  getFieldTexts,
+  getGenericDocTitle,
+} from '../../src/rendering/fieldTexts';
 import { buildDesign, buildValues } from '../support/factories';
 
 function buildWordedDesign(wording) {
@@ -55,4 +60,25 @@ test.each([
   ['', 'Reading Challenge', 'Reading Challenge'],
 ])('the document title of "%s" and "%s" is "%s"', (title, subtitle, expectedTitle) => {
   expect(getDocTitle(buildWordedDesign({ title, subtitle }), buildValues())).toBe(expectedTitle);
+});
+
+describe('a subtitle from a roster column', () => {
+  const design = buildWordedDesign({ title: 'Certificate', subtitle: '{award}' });
+  const values = buildValues({ extra: { Award: 'Star Scientist' } });
+
+  test('is part of the document title', () => {
+    expect(getDocTitle(design, values)).toBe('Certificate – Star Scientist');
+  });
+
+  test('is not part of the generic document title', () => {
+    expect(getGenericDocTitle(design, values)).toBe('Certificate');
+  });
+
+  test('is the award title', () => {
+    expect(getAwardTitle(design, values)).toBe('Star Scientist');
+  });
+});
+
+test('a design without a column in its titles has no award title', () => {
+  expect(getAwardTitle(buildDesign(), buildValues({ extra: { Notes: 'Nut allergy' } }))).toBe('');
 });

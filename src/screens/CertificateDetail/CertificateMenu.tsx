@@ -8,6 +8,7 @@ import { useAction } from '../../hooks/useAction';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useStackNavigation } from '../../navigation/routes';
+import { getGenericDocTitle } from '../../rendering/fieldTexts';
 import { deleteCertificate } from '../../services/deleteCertificate';
 
 interface CertificateMenuProps {
@@ -20,7 +21,7 @@ export function CertificateMenu({ certificate, design }: CertificateMenuProps): 
   const navigation = useStackNavigation();
   const requestConfirmation = useConfirmation();
   const { t } = useTranslation();
-  const { name, serial, docTitle } = certificate;
+  const { name, serial } = certificate;
 
   const deletion = useAction(async () => {
     const isConfirmed = await requestConfirmation({
@@ -40,7 +41,12 @@ export function CertificateMenu({ certificate, design }: CertificateMenuProps): 
       icon: 'share-social-outline',
       title: t('common.shareTemplate'),
       subtitle: t('certificate.shareTemplateHint'),
-      onPress: () => navigation.navigate('ShareTemplate', { name: docTitle, design, values: certificate }),
+      onPress: () =>
+        navigation.navigate('ShareTemplate', {
+          name: getGenericDocTitle(design, certificate),
+          design,
+          values: certificate,
+        }),
     },
     { icon: 'trash-outline', title: t('certificate.delete'), isDestructive: true, onPress: deletion.run },
   ];
