@@ -38,6 +38,7 @@ const UNCASED_LABEL_SIZE_FACTOR = 1.16;
 const MAX_SMALL_FONT_SIZE = 17;
 /** The user's font size holds until the rest of the page has shrunk to this scale. */
 const USER_FONT_SIZE_MIN_SCALE = 0.6;
+const SCRIPT_FONT_ID: FontId = 'greatVibes';
 /** Keeps the loops of a script face clear of the lines above and below. */
 const SCRIPT_FACE_LINE_HEIGHT = 1.3;
 const SUBTITLE_LETTER_SPACING = 0.24;
@@ -45,6 +46,13 @@ const CAPITALS_LETTER_SPACING = 0.13;
 const SHORT_CJK_TITLE = /^[\u3040-\u30FF\u3400-\u9FFF\uAC00-\uD7AF]{2,5}$/;
 /** In em, shared by the gaps of a short CJK title. */
 const SHORT_CJK_TITLE_SPACING = 0.9;
+const UPPERCASE_WORD = /\p{Lu}{3}/u;
+
+/** A word typed in capitals, as in "Jean DUPONT", is illegible in the script face. */
+function getDefaultFontId(text: string, format: FieldFormat, { fonts }: TypePairing): FontId {
+  const fontId = fonts[format.typeRole];
+  return fontId === SCRIPT_FONT_ID && UPPERCASE_WORD.test(text) ? fonts.body : fontId;
+}
 
 function isUppercaseField(format: FieldFormat, pairing: TypePairing): boolean {
   return (
@@ -97,8 +105,8 @@ export function styleField(
   const text = texts[fieldId];
   const pairing = TYPE_PAIRINGS[design.typePairingId];
   const override = design.fieldOverrides[fieldId] ?? {};
-  const fontId = override.fontId ?? pairing.fonts[format.typeRole];
-  const isScriptFace = fontId === 'greatVibes';
+  const fontId = override.fontId ?? getDefaultFontId(text, format, pairing);
+  const isScriptFace = fontId === SCRIPT_FONT_ID;
   // The capitals of a script face are illegible side by side.
   const isUppercase = !isScriptFace && isUppercaseField(format, pairing);
   const textScale = format.fontSize <= MAX_SMALL_FONT_SIZE ? Math.sqrt(scale) : scale;

@@ -32,6 +32,15 @@ describe('text', () => {
     expect(layoutScene({}, { name: 'Ben' }).backdropLayers).toBe(layoutScene().backdropLayers);
   });
 
+  test.each([
+    ['Jean Dupont', 'greatVibes'],
+    ['Jean DUPONT', 'garamond'],
+  ])('sets the name %s in the face %s', (name, expectedFaceId) => {
+    const [line] = listLines(layoutScene({ typePairingId: 'classic' }, { name }), 'name');
+
+    expect(line.faceId).toBe(expectedFaceId);
+  });
+
   test('keeps the body still while a name shrinks on one line', () => {
     const scene = layoutScene({}, { name: 'Maria Alexandra Featherstonehaugh' });
 
