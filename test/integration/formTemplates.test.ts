@@ -1,5 +1,5 @@
 import type { Size } from '../../src/domain/geometry';
-import { rotateCrop } from '../../src/domain/imageCrop';
+import { FULL_IMAGE_CROP, remapMasks, rotateCrop, type ImageCrop } from '../../src/domain/imageCrop';
 import { layoutCertificate } from '../../src/rendering/layoutCertificate';
 import { createFormTemplate, cropFormImage } from '../../src/services/formTemplates';
 import { issueCertificate } from '../../src/services/issueCertificate';
@@ -47,6 +47,36 @@ test('rotateCrop moves a box from the top left corner to the top right corner', 
   expect(rotateCrop({ rotation: 270, box: { x: 0, y: 0, width: 0.5, height: 0.25 } })).toEqual({
     rotation: 0,
     box: { x: 0.75, y: 0, width: 0.25, height: 0.5 },
+  });
+});
+
+describe('remapMasks', () => {
+  const LEFT_HALF: ImageCrop = { rotation: 0, box: { x: 0, y: 0, width: 0.5, height: 1 } };
+  const remapBoxes = (x: number, oldCrop: ImageCrop, newCrop: ImageCrop) =>
+    remapMasks([{ box: { x, y: 0, width: 0.25, height: 0.5 }, color: '#FFFFFF' }], oldCrop, newCrop).map(
+      ({ box }) => box,
+    );
+
+  test('keeps a mask on its pixels in a wider crop', () => {
+    expect(remapBoxes(0.5, LEFT_HALF, FULL_IMAGE_CROP)).toEqual([
+      { x: 0.25, y: 0, width: 0.125, height: 0.5 },
+    ]);
+  });
+
+  test('rotates a mask with the image', () => {
+    expect(remapBoxes(0, LEFT_HALF, rotateCrop(LEFT_HALF))).toEqual([
+      { x: 0.5, y: 0, width: 0.5, height: 0.25 },
+    ]);
+  });
+
+  test('clips a mask at the edge of the new crop', () => {
+    expect(remapBoxes(0.375, FULL_IMAGE_CROP, LEFT_HALF)).toEqual([
+      { x: 0.75, y: 0, width: 0.25, height: 0.5 },
+    ]);
+  });
+
+  test('drops a mask outside the new crop', () => {
+    expect(remapBoxes(0.75, FULL_IMAGE_CROP, LEFT_HALF)).toEqual([]);
   });
 });
 

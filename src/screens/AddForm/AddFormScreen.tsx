@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { StoredImage } from '../../domain/assets';
 import type { Mask } from '../../domain/design';
-import { FULL_IMAGE_CROP, type ImageCrop } from '../../domain/imageCrop';
+import { FULL_IMAGE_CROP, remapMasks, type ImageCrop } from '../../domain/imageCrop';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServiceContext } from '../../hooks/useServiceContext';
@@ -13,10 +13,10 @@ import { CropStep } from './CropStep';
 import { MaskStep } from './MaskStep';
 import { SourceStep } from './SourceStep';
 
-/** Masks are relative to the cropped image, so they last only as long as the crop. */
 interface CroppedForm {
   crop: ImageCrop;
   image: StoredImage;
+  /** Relative to `image`. */
   masks: Mask[];
 }
 
@@ -31,7 +31,10 @@ function ImageSteps({ source, onBack }: { source: StoredImage; onBack: () => voi
   const allowLeaving = useLeaveGuard(true, t('forms.discardMessage'));
 
   const applyCrop = useAction(async () => {
-    if (form?.crop !== crop) setForm({ crop, image: await cropFormImage(context, source, crop), masks: [] });
+    if (form?.crop !== crop) {
+      const masks = form ? remapMasks(form.masks, form.crop, crop) : [];
+      setForm({ crop, image: await cropFormImage(context, source, crop), masks });
+    }
     setStep('masks');
   });
 
