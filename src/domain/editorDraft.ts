@@ -17,6 +17,7 @@ export type EditorTarget =
 export type EditorParams =
   | EditorTarget
   | { mode: 'editTemplate'; templateId: string; initialTab: 'seals' }
+  | { mode: 'editBatch'; batchId: string; initialTab: 'wording' }
   | { mode: 'makeAnother'; certificateId: string }
   | { mode: 'resumeDraft'; draftId: string };
 

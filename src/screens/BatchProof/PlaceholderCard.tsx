@@ -11,11 +11,11 @@ import { SPACING } from '../../theme';
 interface PlaceholderCardProps {
   design: CertificateDesign;
   columnNames: string[];
-  onEditTemplate: () => void;
+  onEditWording: () => void;
 }
 
 /** The extra columns as placeholders. Those that the wording uses have a tick. */
-export function PlaceholderCard({ design, columnNames, onEditTemplate }: PlaceholderCardProps): ReactElement {
+export function PlaceholderCard({ design, columnNames, onEditWording }: PlaceholderCardProps): ReactElement {
   const { t } = useTranslation();
   const usedNames = listPrintedPlaceholders(design).map((name) => name.trim().toLowerCase());
   return (
@@ -30,7 +30,7 @@ export function PlaceholderCard({ design, columnNames, onEditTemplate }: Placeho
             key={name}
             icon={usedNames.includes(name.toLowerCase()) ? 'checkmark' : 'add'}
             label={`{${name}}`}
-            onPress={onEditTemplate}
+            onPress={onEditWording}
           />
         ))}
       </ChipGroup>

@@ -43,6 +43,8 @@ export const ProofContent = memo(function ProofContent({
 
   const columnNames = Object.keys(page.values.extra);
   const editTemplate = (): void => navigation.push('Editor', { mode: 'editBatch', batchId: batch.id });
+  const editWording = (): void =>
+    navigation.push('Editor', { mode: 'editBatch', batchId: batch.id, initialTab: 'wording' });
   const editRow = (): void => navigation.popTo('BatchImport', { batchId: batch.id, recipientIndex: index });
   const rowAction = { label: t('roster.rows.fix'), onPress: editRow };
   const templateAction = { label: t('common.editTemplate'), onPress: editTemplate };
@@ -66,7 +68,7 @@ export const ProofContent = memo(function ProofContent({
       ))}
       <ProofStatus report={report} onShowRecipient={setIndex} />
       {columnNames.length > 0 && (
-        <PlaceholderCard design={design} columnNames={columnNames} onEditTemplate={editTemplate} />
+        <PlaceholderCard design={design} columnNames={columnNames} onEditWording={editWording} />
       )}
       <RowGroup>
         <DetailRow label={t('roster.proof.firstSerial')}>{firstSerial}</DetailRow>
