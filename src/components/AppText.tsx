@@ -37,6 +37,7 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      lineBreakStrategyIOS="hangul-word"
       {...textProps}
       style={[
         TYPOGRAPHY[variant],
