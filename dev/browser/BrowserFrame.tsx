@@ -1,4 +1,4 @@
-import { useSyncExternalStore, type ReactNode } from 'react';
+import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createDatabase } from '../../src/db/database';
 import { getSettings } from '../../src/db/settingsRepository';
@@ -7,6 +7,8 @@ import { isRtlLanguage, type LanguageTag } from '../../src/domain/languages';
 import type { PlatformAdapters } from '../../src/platform/adapters';
 
 const POLL_INTERVAL_MS = 200;
+/** react-native-web ignores `thumbColor` on a checked Switch, and draws a teal thumb. */
+const SWITCH_CSS = 'div:has(+ input[role=switch]:checked) { background-color: white !important }';
 
 // The app owns the object that publishes database changes, so code outside it has to poll.
 function startPolling(listener: () => void): () => void {
@@ -35,10 +37,16 @@ export function BrowserFrame({
     startPolling,
     () => readStoredLanguage(adapters) ?? getDeviceLanguage(adapters.getLocales()),
   );
+  // The canvas of an image export chooses its CJK fonts by the language of the document.
+  useEffect(() => document.documentElement.setAttribute('lang', language), [language]);
   const webProps = { lang: language, dir: isRtlLanguage(language) ? 'rtl' : 'ltr' };
   return (
-    <View {...webProps} style={StyleSheet.absoluteFill}>
+    <View {...webProps} style={[StyleSheet.absoluteFill, styles.frame]}>
+      <style>{SWITCH_CSS}</style>
       {children}
     </View>
   );
 }
+
+// A double tap selects no text on a phone.
+const styles = StyleSheet.create({ frame: { userSelect: 'none' } });
