@@ -1,7 +1,7 @@
 import { unzipSync } from 'fflate';
 import { buildRecipients } from '../test/support/factories';
 import { captureDownload, expect, readPdfText, test } from './support';
-import { getButton } from './support/editor';
+import { getButton, waitUntilTouchable } from './support/editor';
 import { openStoredBatch } from './support/storedBatch';
 
 test('a selection is exported as a merged PDF and as a ZIP, in list order', async ({ page }) => {
@@ -30,6 +30,7 @@ test('Ceremony steps forward on a swipe or a tap, and back on a tap at the left'
   await openStoredBatch(page, { recipients: buildRecipients(3) });
   await getButton(page, 'Ceremony').click();
   await page.getByText('1 of 3', { exact: true }).waitFor();
+  await waitUntilTouchable(page);
 
   await page.mouse.move(300, 420);
   await page.mouse.down();

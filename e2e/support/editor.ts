@@ -13,7 +13,14 @@ export function getCanvasText(page: Page, fieldId: string): Locator {
   return page.getByTestId('editor-viewport').getByTestId(`certificate-text-${fieldId}`).first();
 }
 
+/** Unlike `locator.click`, `page.mouse` does not wait until a new screen takes touches. */
+export function waitUntilTouchable(page: Page): Promise<void> {
+  return page.getByTestId('double-tap-guard').waitFor({ state: 'detached' });
+}
+
 export async function getCenter(locator: Locator): Promise<{ x: number; y: number }> {
+  await locator.waitFor();
+  await waitUntilTouchable(locator.page());
   const box = await locator.boundingBox();
   if (!box) throw new Error(`locator must be visible, received ${locator}`);
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };

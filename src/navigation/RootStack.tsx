@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { wrapInDoubleTapGuard } from './DoubleTapGuard';
 import { MainTabs } from './MainTabs';
 import type { StackParams } from './routes';
 import { wrapInErrorBoundary } from './ScreenErrorBoundary';
@@ -56,7 +57,11 @@ const Stack = createNativeStackNavigator<StackParams>();
 export function RootStack(): ReactElement {
   const animation = useReducedMotion() ? 'fade' : 'default';
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation }} screenLayout={wrapInErrorBoundary}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation }}
+      layout={wrapInDoubleTapGuard}
+      screenLayout={wrapInErrorBoundary}
+    >
       <Stack.Screen name="Tabs" component={MainTabs} />
       {SCREEN_NAMES.map((name) => (
         <Stack.Screen

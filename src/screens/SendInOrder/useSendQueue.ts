@@ -3,9 +3,12 @@ import type { Database } from '../../db/database';
 import { useAction } from '../../hooks/useAction';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useServiceContext } from '../../hooks/useServiceContext';
+import { useTapCooldown } from '../../hooks/useTapCooldown';
 import { markDelivered, markSkipped, undoDelivery } from '../../services/deliveryStatus';
 import { findQueueItem, type QueueItem } from '../../services/sendQueue';
-import { useTapCooldown } from './useTapCooldown';
+
+/** Longer than the interval of a double tap, and shorter than reading a name. */
+const COOLDOWN_MS = 500;
 
 interface QueueStep {
   item: QueueItem;
@@ -34,7 +37,7 @@ export function useSendQueue(batchId: string): SendQueue {
       [batchId, startRowIndex],
     ),
   );
-  const isCoolingDown = useTapCooldown(currentItem?.certificate.id ?? 'summary');
+  const isCoolingDown = useTapCooldown(currentItem?.certificate.id ?? 'summary', COOLDOWN_MS);
 
   function moveToRow(rowIndex: number): void {
     setStartRowIndex(rowIndex);
