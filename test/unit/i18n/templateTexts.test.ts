@@ -39,9 +39,9 @@ describe.each(TRANSLATED_LANGUAGES)('templates.json of %s', (language) => {
     );
   });
 
-  test('has no English lead-in, body or keywords', () => {
+  test('has no English subtitle, lead-in or body', () => {
     const untranslatedIds = Object.keys(texts.templates).filter((id) =>
-      ['leadIn', 'body', 'keywords'].some(
+      ['subtitle', 'leadIn', 'body'].some(
         (field) =>
           texts.templates[id][field] !== '' &&
           texts.templates[id][field] === englishTexts.templates[id][field],
