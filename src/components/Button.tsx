@@ -1,8 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { createThemedStyles, RADII, SIZES, SPACING, useColors } from '../theme';
+import { createThemedStyles, RADII, SIZES, SPACING, TYPOGRAPHY, useColors } from '../theme';
 import { AppText, getToneColor, type TextTone } from './AppText';
+import { estimateLongestWordWidth } from './estimateLongestWordWidth';
 import { Icon, type IconName } from './Icon';
 import { PressableSurface } from './PressableSurface';
 
@@ -15,6 +16,8 @@ export interface ButtonProps {
   icon?: IconName;
   isBusy?: boolean;
   isDisabled?: boolean;
+  /** Ignores presses without dimming, which would flash during a short cooldown. */
+  isCoolingDown?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -26,6 +29,13 @@ const LABEL_TONES: Record<ButtonVariant, TextTone> = {
 };
 // Buttons are pinned, so their growth takes space from the content.
 const MAX_LABEL_SCALE = 1.5;
+const ICON_SIZE = 22;
+
+/** Returns the width below which a word of the label would break. */
+export function estimateMinButtonWidth({ label, icon }: ButtonProps, fontScale: number): number {
+  const fontSize = TYPOGRAPHY.bodyStrong.fontSize * Math.min(fontScale, MAX_LABEL_SCALE);
+  return estimateLongestWordWidth(label, fontSize) + (icon ? ICON_SIZE + SPACING.sm : 0) + 2 * SPACING.md;
+}
 
 export function Button({
   label,
@@ -34,16 +44,19 @@ export function Button({
   icon,
   isBusy,
   isDisabled,
+  isCoolingDown,
   style,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const tone = LABEL_TONES[variant];
+  const isDimmed = Boolean(isDisabled || isBusy);
   return (
     <PressableSurface
       aria-label={label}
       aria-busy={isBusy}
-      disabled={isDisabled || isBusy}
+      disabled={isDimmed || isCoolingDown}
+      isDimmed={isDimmed}
       onPress={onPress}
       style={[styles.button, styles[variant], style]}
     >
@@ -56,7 +69,7 @@ export function Button({
         />
       )}
       {isBusy && <ActivityIndicator color={getToneColor(colors, tone)} />}
-      {!isBusy && icon && <Icon name={icon} tone={tone} />}
+      {!isBusy && icon && <Icon name={icon} size={ICON_SIZE} tone={tone} />}
       <AppText
         variant="bodyStrong"
         tone={tone}

@@ -4,7 +4,7 @@ import { useColors } from '../theme';
 import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
 
-interface ChoiceRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'trailing'> {
+interface ChoiceRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'accessory'> {
   isChecked: boolean;
 }
 
@@ -48,7 +48,7 @@ export function SwitchRow({
   subtitle,
   isChecked,
   onChange,
-}: Omit<ToggleRowProps, 'trailing'>): ReactElement {
+}: Omit<ToggleRowProps, 'accessory'>): ReactElement {
   const colors = useColors();
   const trackColor = { true: colors.accent, false: colors.fieldBorder };
   const toggle = (

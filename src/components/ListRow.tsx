@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
 import { SIZES, SPACING } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -12,37 +12,46 @@ export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-ch
   subtitle?: string;
   icon?: IconName;
   leading?: ReactNode;
+  /** A badge, a price or a text button in place of the chevron. It moves under the texts if they get narrow. */
+  accessory?: ReactNode;
   /** Replaces the chevron of a pressable row. Null shows nothing. */
   trailing?: ReactNode;
   isDestructive?: boolean;
   onPress?: () => void;
 }
 
+const MIN_TEXT_WIDTH = 120;
+
 export function ListRow({
   title,
   subtitle,
   icon,
   leading,
+  accessory,
   trailing,
   isDestructive,
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       {leading}
       {icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : undefined} />}
-      <View style={styles.texts}>
-        <AppText variant="bodyStrong" tone={isDestructive ? 'danger' : 'primary'}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="detail" tone="secondary">
-            {subtitle}
+      <View style={styles.body}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <AppText variant="bodyStrong" tone={isDestructive ? 'danger' : 'primary'}>
+            {title}
           </AppText>
-        ) : null}
+          {subtitle ? (
+            <AppText variant="detail" tone="secondary">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {accessory}
       </View>
-      {trailing === undefined && onPress ? (
+      {trailing === undefined && !accessory && onPress ? (
         <Icon name="chevron-forward" size={18} tone="secondary" />
       ) : (
         trailing
@@ -65,5 +74,13 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
-  texts: { flex: 1, gap: 2 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

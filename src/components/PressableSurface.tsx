@@ -3,23 +3,34 @@ import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewSt
 
 interface PressableSurfaceProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
+  /** Defaults to `disabled`. */
+  isDimmed?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: a button role, press feedback and a dimmed disabled state. */
-export function PressableSurface({ style, onPress, ...pressableProps }: PressableSurfaceProps): ReactElement {
+export function PressableSurface({
+  style,
+  onPress,
+  isDimmed,
+  ...pressableProps
+}: PressableSurfaceProps): ReactElement {
   return (
     <Pressable
       role="button"
       {...pressableProps}
       // Handlers take no press event, and report their own failures.
       onPress={() => void onPress()}
-      style={({ pressed }) => [style, pressed && styles.pressed, pressableProps.disabled && styles.disabled]}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        (isDimmed ?? pressableProps.disabled) && styles.dimmed,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.75, transform: [{ scale: 0.985 }] },
-  disabled: { opacity: 0.45 },
+  dimmed: { opacity: 0.45 },
 });

@@ -37,7 +37,7 @@ export const BatchEntryRow = memo(function BatchEntryRow({
   const rowProps = {
     title: entry.name,
     subtitle: [entry.group, preventLineBreaks(entry.serial)].filter(Boolean).join(' · '),
-    trailing: <CertificateStatusBadge status={entry.status} />,
+    accessory: <CertificateStatusBadge status={entry.status} />,
   };
   const initials = width / fontScale >= MIN_WINDOW_WIDTH_FOR_INITIALS && (
     <View aria-hidden style={styles.initials}>

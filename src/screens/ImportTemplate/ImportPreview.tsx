@@ -63,7 +63,7 @@ export function ImportPreview({ template }: { template: OpenedTemplate }): React
           icon="color-palette-outline"
           title={t('sharing.design')}
           subtitle={t('sharing.designHint')}
-          trailing={<StatusBadge tone="success" label={t('sharing.included')} />}
+          accessory={<StatusBadge tone="success" label={t('sharing.included')} />}
         />
         <ListRow
           icon="ribbon-outline"

@@ -14,10 +14,12 @@ interface MonthHeaderProps {
 
 export function MonthHeader({ time, counts, isFirst }: MonthHeaderProps): ReactElement {
   const { t, formatDate } = useTranslation();
+  // Many languages write the month in lower case, except at the start of a heading.
+  const month = formatDate(time, 'monthYear');
   return (
     <View style={[styles.header, !isFirst && styles.laterHeader]}>
       <AppText role="heading" variant="heading">
-        {formatDate(time, 'monthYear')}
+        {month.charAt(0).toUpperCase() + month.slice(1)}
       </AppText>
       {counts.issuedCount > 0 && (
         <AppText variant="detail" tone="secondary">

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Chip, ChipGroup } from '../../components/Chip';
+import { Chip, ChipScroller } from '../../components/Chip';
 import { getPresetRange, type DateRange } from '../../domain/dateRange';
 import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -27,7 +27,7 @@ export function PeriodChips({ period, onChange }: PeriodChipsProps): ReactElemen
   }
 
   return (
-    <ChipGroup>
+    <ChipScroller>
       {NAMED_PERIODS.map((name) => (
         <Chip
           key={name}
@@ -48,6 +48,6 @@ export function PeriodChips({ period, onChange }: PeriodChipsProps): ReactElemen
           onClose={() => setIsSheetOpen(false)}
         />
       )}
-    </ChipGroup>
+    </ChipScroller>
   );
 }

@@ -40,7 +40,7 @@ export function NextBatchForm({ source, creation, onChangeSource }: NextBatchFor
       <RowGroup>
         <SourceRow
           source={source}
-          trailing={
+          accessory={
             onChangeSource && <TextButton label={t('nextBatch.changeSource')} onPress={onChangeSource} />
           }
         />

@@ -40,7 +40,7 @@ export function ActivePlanView({ plan, outcome }: ActivePlanViewProps): ReactEle
         <ListRow
           title={t(`pro.plans.${plan}`)}
           subtitle={t(`pro.billing.${plan}`)}
-          trailing={<StatusBadge label={t('pro.active')} tone="success" />}
+          accessory={<StatusBadge label={t('pro.active')} tone="success" />}
         />
       </RowGroup>
       <FeatureList isUnlocked />

@@ -24,7 +24,7 @@ export function PlanOptions({ prices, value, onChange }: PlanOptionsProps): Reac
           <RadioRow
             title={t(`pro.plans.${plan}`)}
             subtitle={t(`pro.billing.${plan}`)}
-            trailing={
+            accessory={
               <AppText variant="heading" style={styles.price}>
                 {prices[plan]}
               </AppText>

@@ -17,7 +17,7 @@ export function SendInOrderScreen({ route }: ScreenProps<'SendInOrder'>): ReactE
   const queue = useSendQueue(batchId);
   const sender = useSender();
   const { item, lastStep } = queue;
-  const isDisabled = queue.isCoolingDown || sender.activeChannel !== null;
+  const guardProps = { isCoolingDown: queue.isCoolingDown, isDisabled: sender.activeChannel !== null };
 
   // Two taps in one frame can start a send and advance. That file must not open over the next recipient.
   const cancelSending = useEffectEvent(sender.cancelSending);
@@ -29,7 +29,7 @@ export function SendInOrderScreen({ route }: ScreenProps<'SendInOrder'>): ReactE
       <Button
         label={t('common.undo')}
         variant="plain"
-        isDisabled={isDisabled}
+        {...guardProps}
         onPress={() => queue.undoStep(lastStep)}
       />
     ),
@@ -41,13 +41,13 @@ export function SendInOrderScreen({ route }: ScreenProps<'SendInOrder'>): ReactE
       <Button
         label={t('common.markDelivered')}
         icon="checkmark"
-        isDisabled={isDisabled}
+        {...guardProps}
         onPress={() => queue.recordStep({ item, outcome: 'delivered' })}
       />
       <Button
         label={t('sending.skip')}
         variant="plain"
-        isDisabled={isDisabled}
+        {...guardProps}
         onPress={() => queue.recordStep({ item, outcome: 'skipped' })}
       />
     </>

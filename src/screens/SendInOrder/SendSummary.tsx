@@ -33,14 +33,14 @@ export function SendSummary({ batchId, counts, queue, ...titleBarProps }: SendSu
       {remainingCount > 0 && (
         <Button
           label={t('sending.reviewSkipped', { count: remainingCount })}
-          isDisabled={queue.isCoolingDown}
+          isCoolingDown={queue.isCoolingDown}
           onPress={() => queue.moveToRow(0)}
         />
       )}
       <Button
         label={t('common.done')}
         variant={remainingCount > 0 ? 'plain' : 'primary'}
-        isDisabled={queue.isCoolingDown}
+        isCoolingDown={queue.isCoolingDown}
         onPress={navigation.goBack}
       />
     </>

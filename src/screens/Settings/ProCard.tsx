@@ -22,7 +22,7 @@ export function ProCard(): ReactElement {
         leading={<BrandMark size={SIZES.control} />}
         title={t('pro.title')}
         subtitle={plan === 'none' ? t('pro.seePlans') : t(`pro.plans.${plan}`)}
-        trailing={
+        accessory={
           status === 'none' ? undefined : (
             <StatusBadge label={t(`pro.${status}`)} tone={STATUS_TONES[status]} />
           )

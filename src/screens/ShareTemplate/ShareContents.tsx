@@ -40,14 +40,14 @@ export function ShareContents({ design, isFormReviewed, onReviewForm }: ShareCon
         icon="color-palette-outline"
         title={t('sharing.design')}
         subtitle={t('sharing.designHint')}
-        trailing={includedBadge}
+        accessory={includedBadge}
       />
       {design.background.kind === 'image' && (
         <ListRow
           icon="scan-outline"
           title={t('sharing.form')}
           subtitle={t(isFormReviewed ? 'sharing.formReviewed' : 'sharing.formNotReviewed')}
-          trailing={isFormReviewed ? includedBadge : leftOutBadge}
+          accessory={isFormReviewed ? includedBadge : leftOutBadge}
           onPress={onReviewForm}
         />
       )}
@@ -55,13 +55,13 @@ export function ShareContents({ design, isFormReviewed, onReviewForm }: ShareCon
         leading={<OwnAssetTile slots={design.slots} />}
         title={t('sharing.assets')}
         subtitle={t('sharing.assetsHint')}
-        trailing={leftOutBadge}
+        accessory={leftOutBadge}
       />
       <ListRow
         icon="person-outline"
         title={t('sharing.names')}
         subtitle={t('sharing.namesHint')}
-        trailing={leftOutBadge}
+        accessory={leftOutBadge}
       />
     </RowGroup>
   );

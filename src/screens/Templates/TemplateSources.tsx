@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { useCardStyle } from '../../components/Card';
+import { estimateLongestWordWidth } from '../../components/estimateLongestWordWidth';
 import { Icon, type IconName } from '../../components/Icon';
 import { PressableSurface } from '../../components/PressableSurface';
 import { useAction } from '../../hooks/useAction';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useStackNavigation } from '../../navigation/routes';
-import { RADII, SIZES, SPACING } from '../../theme';
+import { RADII, SIZES, SPACING, TYPOGRAPHY } from '../../theme';
 
 interface TemplateSource {
   icon: IconName;
@@ -31,13 +32,26 @@ export function useTemplateSources(): TemplateSource[] {
   ];
 }
 
+const ICON_SIZE = 20;
+
+function estimateMinSourceWidth(label: string, fontScale: number): number {
+  const labelWidth = estimateLongestWordWidth(label, TYPOGRAPHY.labelStrong.fontSize * fontScale);
+  return SPACING.sm + ICON_SIZE + SPACING.sm + labelWidth + SPACING.sm;
+}
+
 export function TemplateSources({ sources }: { sources: TemplateSource[] }): ReactElement {
   const cardStyle = useCardStyle();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
       {sources.map(({ icon, label, onPress }) => (
-        <PressableSurface key={icon} aria-label={label} onPress={onPress} style={[cardStyle, styles.source]}>
-          <Icon name={icon} size={20} tone="accent" />
+        <PressableSurface
+          key={icon}
+          aria-label={label}
+          onPress={onPress}
+          style={[cardStyle, styles.source, { flexBasis: estimateMinSourceWidth(label, fontScale) }]}
+        >
+          <Icon name={icon} size={ICON_SIZE} tone="accent" />
           <AppText variant="labelStrong" tone="accent" style={styles.label}>
             {label}
           </AppText>
@@ -57,7 +71,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.control,
   },
