@@ -1,4 +1,4 @@
-import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
+import { useSyncExternalStore, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createDatabase } from '../../src/db/database';
 import { getSettings } from '../../src/db/settingsRepository';
@@ -37,8 +37,6 @@ export function BrowserFrame({
     startPolling,
     () => readStoredLanguage(adapters) ?? getDeviceLanguage(adapters.getLocales()),
   );
-  // The canvas of an image export chooses its CJK fonts by the language of the document.
-  useEffect(() => document.documentElement.setAttribute('lang', language), [language]);
   const webProps = { lang: language, dir: isRtlLanguage(language) ? 'rtl' : 'ltr' };
   return (
     <View {...webProps} style={[StyleSheet.absoluteFill, styles.frame]}>

@@ -33,7 +33,8 @@ export async function chooseFile(fileStore: FileStore, accept: string): Promise<
 
   const file = input.files?.[0];
   if (!file) return null;
-  const uri = fileStore.getCacheUri(`FileChooser/${generateId()}`);
+  // As on iOS, so that the app purges the copy at its next launch.
+  const uri = fileStore.getCacheUri(`DocumentPicker/${generateId()}`);
   fileStore.writeBytes(uri, new Uint8Array(await file.arrayBuffer()));
   return { uri, name: file.name, size: file.size };
 }
