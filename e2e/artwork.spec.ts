@@ -67,3 +67,40 @@ test('every emblem paints only inside its box', async ({ page }) => {
     expect.soft(inside, emblemId).toBeGreaterThan(0);
   }
 });
+
+function listNonzeroFills(shapes: Shape[]): string[] {
+  return shapes.flatMap((shape) => {
+    if (shape.kind === 'group') return listNonzeroFills(shape.children);
+    return shape.fill && !shape.fillRule ? [shape.pathData] : [];
+  });
+}
+
+/** Counts the pixels that a subpath fills on its own, but that the whole of `pathData` leaves empty. */
+function countCancelledPixels(page: Page, pathData: string): Promise<number> {
+  return page.evaluate(
+    ({ pathData, size }) => {
+      const fillPaths = (paths: string[]): Uint8ClampedArray => {
+        const context = new OffscreenCanvas(size, size).getContext('2d')!;
+        paths.forEach((path) => context.fill(new Path2D(path)));
+        return context.getImageData(0, 0, size, size).data;
+      };
+      const whole = fillPaths([pathData]);
+      const union = fillPaths(pathData.split(/(?=M)/));
+      let pixelCount = 0;
+      for (let alphaIndex = 3; alphaIndex < whole.length; alphaIndex += 4) {
+        if (union[alphaIndex] === 255 && whole[alphaIndex] === 0) pixelCount += 1;
+      }
+      return pixelCount;
+    },
+    { pathData, size: CANVAS_SIZE },
+  );
+}
+
+// A mirrored subpath has the opposite winding, and cuts a hole where it overlaps an unmirrored one.
+test('overlapping ornaments of a frame leave no hole', async ({ page }) => {
+  for (const [name, frameId] of Object.entries(FRAME_ID)) {
+    for (const pathData of listNonzeroFills(getFrameShapes(frameId, PAGE_SIZES[0], 'navy'))) {
+      expect.soft(await countCancelledPixels(page, pathData), name).toBe(0);
+    }
+  }
+});

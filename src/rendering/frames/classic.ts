@@ -28,7 +28,7 @@ const EDGE_SCROLL = 'M8 4C16 -2 24 12 34 9C40 7 38 0 33 2M30 10C42 11 48 3 62 4'
 
 function buildCornerLeaves(): string {
   const arm =
-    buildLeafPath({ x: 14, y: 10 }, 17, 27, 0.2) +
+    buildLeafPath({ x: 19, y: 8 }, 9, 25, 0.2) +
     buildLeafPath({ x: 66, y: 15 }, 58, 21) +
     buildLeafPath({ x: 68, y: 15 }, -28, 22) +
     buildLeafPath({ x: 80, y: 21 }, 38, 18) +
