@@ -47,7 +47,7 @@ export function JumpList({ batchId, entries, currentIndex, onChoose }: JumpListP
             <RadioRow
               title={entries[entryIndex].name}
               subtitle={entries[entryIndex].group}
-              trailing={
+              accessory={
                 <AppText variant="detail" tone="secondary">
                   {entryIndex + 1}
                 </AppText>

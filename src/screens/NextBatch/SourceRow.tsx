@@ -5,7 +5,7 @@ import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { BatchListing } from '../../services/batchQueries';
 
-interface SourceRowProps extends Pick<ListRowProps, 'trailing' | 'onPress'> {
+interface SourceRowProps extends Pick<ListRowProps, 'accessory' | 'onPress'> {
   source: BatchListing;
 }
 
