@@ -32,5 +32,5 @@ export function StepperRow({ label, valueText, onStep }: StepperRowProps): React
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   label: { flex: 1 },
-  value: { minWidth: 2 * SIZES.touchTarget + SPACING.xs, fontVariant: ['tabular-nums'] },
+  value: { minWidth: SIZES.control + SPACING.lg, fontVariant: ['tabular-nums'] },
 });
