@@ -11,7 +11,6 @@ import {
   getStemTangent,
   insetPage,
   isLandscape,
-  mirrorDiagonally,
   repeatPath,
   type Stem,
 } from '../geometry';
@@ -50,11 +49,13 @@ function buildFoliage(): Ornament[] {
   const olive =
     buildBranchPath(createStem(130, 66, 200, 48), { ...longLeaves, pairCount: 6 }) +
     buildBranchPath(createStem(68, 120, 50, 178), { ...longLeaves, pairCount: 5 }) +
-    mirrorDiagonally(buildBranchPath(createStem(70, 14, 122, 6), { ...longLeaves, pairCount: 3 }));
+    buildBranchPath(createStem(70, 14, 122, 6), { ...longLeaves, pairCount: 3 }) +
+    buildBranchPath(createStem(14, 70, 6, 122), { ...longLeaves, pairCount: 3 });
   const berries =
     buildBerrySprig(createStem(170, 30, 258, 62)) +
     buildBerrySprig(createStem(34, 150, 62, 228)) +
-    mirrorDiagonally(buildBerrySprig(createStem(130, 40, 186, 12)));
+    buildBerrySprig(createStem(130, 40, 186, 12)) +
+    buildBerrySprig(createStem(40, 130, 12, 186));
   return [
     { pathData: eucalyptus, fill: 'leafLight' },
     { pathData: olive, fill: 'leafDark' },
