@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useContentWidth } from '../hooks/useContentWidth';
 import { SPACING, useColors } from '../theme';
 import { AppText } from './AppText';
 import { useCardStyle } from './Card';
@@ -19,15 +20,21 @@ const MIN_TILE_WIDTH = 60;
 /** The average advance of a letter in a label, in points. */
 const CHARACTER_WIDTH = 6.6;
 
-/** Without a flex basis, Yoga gives a view whose children grow the whole width of its row. */
-function estimatePairWidth(pair: TileAction[], fontScale: number): number {
-  const tileWidths = pair.map(({ label }) =>
+function estimateRowWidth(actions: TileAction[], fontScale: number): number {
+  const tileWidths = actions.map(({ label }) =>
     Math.max(MIN_TILE_WIDTH, label.length * CHARACTER_WIDTH * fontScale + SPACING.md),
   );
   return tileWidths.reduce((sum, width) => sum + SPACING.sm + width);
 }
 
-function ActionTile({ icon, label, onPress, isBusy, isDisabled }: TileAction): ReactElement {
+function ActionTile({
+  icon,
+  label,
+  onPress,
+  isBusy,
+  isDisabled,
+  isInGrid,
+}: TileAction & { isInGrid: boolean }): ReactElement {
   const cardStyle = useCardStyle();
   const colors = useColors();
   return (
@@ -36,7 +43,7 @@ function ActionTile({ icon, label, onPress, isBusy, isDisabled }: TileAction): R
       aria-busy={isBusy}
       disabled={isBusy || isDisabled}
       onPress={onPress}
-      style={[cardStyle, styles.tile]}
+      style={[cardStyle, styles.tile, isInGrid && styles.gridTile]}
     >
       <View style={styles.icon}>
         {isBusy ? (
@@ -52,31 +59,23 @@ function ActionTile({ icon, label, onPress, isBusy, isDisabled }: TileAction): R
   );
 }
 
-/** A row of icon tiles. They wrap in pairs when their labels need the space, so that four form a grid. */
+/** A row of icon tiles with the width of the content. They form two equal columns when their labels need the space. */
 export function ActionTiles({ actions }: { actions: TileAction[] }): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const pairs = Array.from({ length: Math.ceil(actions.length / 2) }, (_, index) =>
-    actions.slice(2 * index, 2 * index + 2),
-  );
+  const isGrid = estimateRowWidth(actions, fontScale) > useContentWidth();
   return (
-    <View style={styles.row}>
-      {pairs.map((pair, index) => (
-        <View
-          key={index}
-          style={[styles.pair, { flexGrow: pair.length, flexBasis: estimatePairWidth(pair, fontScale) }]}
-        >
-          {pair.map((action) => (
-            <ActionTile key={action.icon} {...action} />
-          ))}
-        </View>
+    <View style={[styles.row, isGrid && styles.grid]}>
+      {actions.map((action) => (
+        <ActionTile key={action.icon} {...action} isInGrid={isGrid} />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  pair: { maxWidth: '100%', flexDirection: 'row', gap: SPACING.sm },
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  grid: { flexWrap: 'wrap' },
+  gridTile: { flexBasis: '40%' },
   tile: {
     flexGrow: 1,
     flexShrink: 1,

@@ -38,7 +38,7 @@ export function CeremonyHeader({
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </View>
       <View style={styles.texts}>
-        <AppText {...TEXT_PROPS} variant="label" tone="accent" numberOfLines={1}>
+        <AppText {...TEXT_PROPS} variant="label" tone="accent" numberOfLines={2}>
           {title}
         </AppText>
         <AppText {...TEXT_PROPS} variant="labelStrong">

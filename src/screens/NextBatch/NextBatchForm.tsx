@@ -1,36 +1,41 @@
 import { useState, type ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { RadioRow } from '../../components/ChoiceRows';
 import { RowGroup } from '../../components/RowGroup';
 import { TextButton } from '../../components/TextButton';
 import { TextField } from '../../components/TextField';
 import { MAX_LINE_LENGTH } from '../../domain/limits';
 import { suggestNextBatchTitle } from '../../domain/nextBatchTitle';
-import { normalizeLine } from '../../domain/text';
-import type { Action } from '../../hooks/useAction';
 import { useBatchCounts } from '../../hooks/useBatchCounts';
-import { useProStatus } from '../../hooks/useProStatus';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { BatchListing } from '../../services/batchQueries';
-import type { NextBatchRequest } from '../../services/nextBatch';
 import { SourceRow } from './SourceRow';
 
 interface NextBatchFormProps {
   source: BatchListing;
-  creation: Action<[NextBatchRequest]>;
+  isListCopied: boolean;
+  onChangeListCopied: (isListCopied: boolean) => void;
+  onChangeTitle: (typedTitle: string) => void;
   /** Absent if there is no other batch to choose. */
   onChangeSource?: () => void;
 }
 
-export function NextBatchForm({ source, creation, onChangeSource }: NextBatchFormProps): ReactElement {
+export function NextBatchForm({
+  source,
+  isListCopied,
+  onChangeListCopied,
+  onChangeTitle,
+  onChangeSource,
+}: NextBatchFormProps): ReactElement {
   const { t } = useTranslation();
-  const hasPro = useProStatus() === 'active';
   const { recipientCount } = useBatchCounts(source.id);
   const [typedTitle, setTypedTitle] = useState<string | null>(null);
-  const [isListCopied, setIsListCopied] = useState(false);
   const suggestedTitle = suggestNextBatchTitle(source.title);
-  const title = normalizeLine(typedTitle ?? '') || suggestedTitle;
+
+  function changeTitle(text: string): void {
+    setTypedTitle(text);
+    onChangeTitle(text);
+  }
 
   return (
     <>
@@ -51,7 +56,7 @@ export function NextBatchForm({ source, creation, onChangeSource }: NextBatchFor
         placeholder={suggestedTitle}
         maxLength={MAX_LINE_LENGTH}
         returnKeyType="done"
-        onChangeText={setTypedTitle}
+        onChangeText={changeTitle}
       />
       {recipientCount > 0 && (
         <RowGroup>
@@ -59,25 +64,15 @@ export function NextBatchForm({ source, creation, onChangeSource }: NextBatchFor
             title={t('nextBatch.newList')}
             subtitle={t('nextBatch.newListHint')}
             isChecked={!isListCopied}
-            onPress={() => setIsListCopied(false)}
+            onPress={() => onChangeListCopied(false)}
           />
           <RadioRow
             title={t('nextBatch.sameList')}
             subtitle={t('nextBatch.sameListHint', { count: recipientCount })}
             isChecked={isListCopied}
-            onPress={() => setIsListCopied(true)}
+            onPress={() => onChangeListCopied(true)}
           />
         </RowGroup>
-      )}
-      <Button
-        label={t('common.continue')}
-        isBusy={creation.isRunning}
-        onPress={() => creation.run({ parentBatchId: source.id, title, isListCopied })}
-      />
-      {!hasPro && (
-        <AppText variant="caption" tone="secondary" isCentered>
-          {t('nextBatch.freeUse')}
-        </AppText>
       )}
     </>
   );

@@ -1,4 +1,5 @@
 import { useCallback, useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -22,6 +23,9 @@ interface OfferViewProps {
   purchase: PurchaseAction;
 }
 
+/** In a shorter window the plans come first, so that Continue is not on screen without them. */
+const MIN_HEIGHT_FOR_FEATURES_FIRST = 700;
+
 export function OfferView({ feature, purchase }: OfferViewProps): ReactElement {
   const { billing } = useServiceContext();
   const { t, describeError } = useTranslation();
@@ -29,6 +33,8 @@ export function OfferView({ feature, purchase }: OfferViewProps): ReactElement {
   const prices = useAsyncResult(useCallback(() => billing.getPrices(), [billing]));
   const restore = useRestorePurchases();
   const [plan, setPlan] = useState<ProPlan>('yearly');
+  const { height, fontScale } = useWindowDimensions();
+  const areFeaturesFirst = height / fontScale >= MIN_HEIGHT_FOR_FEATURES_FIRST;
 
   const footer = (
     <>
@@ -66,14 +72,11 @@ export function OfferView({ feature, purchase }: OfferViewProps): ReactElement {
   return (
     <PaywallLayout reason={feature && t(`pro.reasons.${feature}`)} footer={footer}>
       {isExpired && <Notice tone="warning" title={t('pro.expiredTitle')} message={t('pro.expiredMessage')} />}
-      <FeatureList />
+      {areFeaturesFirst && <FeatureList />}
       {prices.status === 'loading' && <LoadingView message={t('pro.loadingPrices')} />}
-      {prices.status === 'ready' && (
-        <>
-          <PlanOptions prices={prices.value} value={plan} onChange={setPlan} />
-          <LegalLinks />
-        </>
-      )}
+      {prices.status === 'ready' && <PlanOptions prices={prices.value} value={plan} onChange={setPlan} />}
+      {!areFeaturesFirst && <FeatureList />}
+      {prices.status === 'ready' && <LegalLinks />}
     </PaywallLayout>
   );
 }

@@ -24,11 +24,7 @@ export function PlanOptions({ prices, value, onChange }: PlanOptionsProps): Reac
           <RadioRow
             title={t(`pro.plans.${plan}`)}
             subtitle={t(`pro.billing.${plan}`)}
-            accessory={
-              <AppText variant="heading" style={styles.price}>
-                {prices[plan]}
-              </AppText>
-            }
+            accessory={<AppText variant="heading">{prices[plan]}</AppText>}
             isChecked={plan === value}
             onPress={() => onChange(plan)}
           />
@@ -48,5 +44,4 @@ const useStyles = createThemedStyles((colors) => ({
     outlineWidth: 1,
     outlineColor: colors.accentText,
   },
-  price: { maxWidth: '45%' },
 }));
