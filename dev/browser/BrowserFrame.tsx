@@ -9,6 +9,8 @@ import type { PlatformAdapters } from '../../src/platform/adapters';
 const POLL_INTERVAL_MS = 200;
 /** react-native-web ignores `thumbColor` on a checked Switch, and draws a teal thumb. */
 const SWITCH_CSS = 'div:has(+ input[role=switch]:checked) { background-color: white !important }';
+/** A double tap selects no text on a phone. */
+const SELECTION_CSS = '#root { user-select: none }';
 
 // The app owns the object that publishes database changes, so code outside it has to poll.
 function startPolling(listener: () => void): () => void {
@@ -39,12 +41,9 @@ export function BrowserFrame({
   );
   const webProps = { lang: language, dir: isRtlLanguage(language) ? 'rtl' : 'ltr' };
   return (
-    <View {...webProps} style={[StyleSheet.absoluteFill, styles.frame]}>
-      <style>{SWITCH_CSS}</style>
+    <View {...webProps} style={StyleSheet.absoluteFill}>
+      <style>{SWITCH_CSS + SELECTION_CSS}</style>
       {children}
     </View>
   );
 }
-
-// A double tap selects no text on a phone.
-const styles = StyleSheet.create({ frame: { userSelect: 'none' } });
