@@ -36,6 +36,7 @@ test('pixels under a mask are absent from the shared background', async ({ page 
 
   await page.getByRole('button', { name: /^Scanned form/ }).click();
   await getButton(page, 'Cover an area').click();
+  await page.getByText('Area 1').waitFor();
   await confirmFormReview(page);
 
   expect(await measureSharedContrast(page)).toBeLessThanOrEqual(2);
