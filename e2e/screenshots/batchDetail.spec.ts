@@ -100,6 +100,22 @@ test('A large batch, from its interruption to a bulk delivery', async ({ page })
   await saveScreenshot(page, 'batch-detail-all-delivered');
 });
 
+test('The progress of a revision and of a deletion', async ({ page }) => {
+  await openStoredBatch(page, { recipients: buildSampleRecipients(8000, '4B', 0) });
+  await getButton(page, 'Edit template').click();
+  await getInput(page, 'Organization').fill('Hillside School');
+  await getButton(page, 'Save changes').click();
+  await delayTimers(page);
+  await getButton(page, 'Update').click();
+  await saveScreenshot(page, 'editor-batch-progress');
+
+  await getButton(page, 'Ceremony').waitFor({ timeout: 60_000 });
+  await getButton(page, 'More').click();
+  await getButton(page, 'Delete batch').click();
+  await getButton(page, 'Delete').click();
+  await saveScreenshot(page, 'batch-detail-deleting');
+});
+
 test('Next batch before the first batch', async ({ page }) => {
   await openApp(page);
   await openNewBatch(page);

@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import { upsertDraft } from '../../src/db/draftRepository';
+import { buildDesign, buildValues } from '../../test/support/factories';
 import {
   emulateDevice,
   openApp,
@@ -10,6 +12,7 @@ import {
 } from '../support';
 import { getButton, getInput, openNewCertificate, startDrag, tapCanvasText } from '../support/editor';
 import { addForm } from '../support/forms';
+import { storeDatabase } from '../support/storedBatch';
 
 // The browser has no keyboard, so these windows are as tall as what a keyboard leaves free.
 const PHONE_WITH_KEYBOARD = { width: 390, height: 508 };
@@ -167,4 +170,19 @@ test('Editor: a generated batch', async ({ page }) => {
   await getButton(page, 'Update').click();
   await page.getByText('Batch updated').waitFor();
   await saveScreenshot(page, 'editor-batch-updated');
+});
+
+test('Editor: a draft of a deleted certificate', async ({ page }) => {
+  await storeDatabase(page, (database) =>
+    upsertDraft(database, 'deleted', {
+      target: { mode: 'correct', certificateId: 'deleted' },
+      title: 'Merit award',
+      design: buildDesign(),
+      values: buildValues(),
+      updatedAt: '2027-03-15T09:00:00.000Z',
+    }),
+  );
+  await openApp(page);
+  await page.getByRole('button', { name: 'Merit award' }).click();
+  await saveScreenshot(page, 'editor-deleted-record');
 });

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createSqlJsConnection } from '../../dev/fakes/sqlJsConnection';
+import type { Database } from '../../src/db/database';
 import type { CertificateDesign } from '../../src/domain/design';
 import type { RecipientFields } from '../../src/domain/records';
 import { createFakeFileStore } from '../../test/fakes/fakeFileStore';
@@ -37,18 +38,28 @@ async function writeEntry(page: Page, entry: typeof DATABASE_ENTRY, bytes: Uint8
   );
 }
 
+/** Gives the next launch a database that holds only what `insertRecords` writes. */
+export async function storeDatabase<Result>(
+  page: Page,
+  insertRecords: (database: Database) => Result,
+): Promise<Result> {
+  await loadSqlJs();
+  const connection = createSqlJsConnection(getSqlJs());
+  const result = insertRecords(createTestDatabase(connection));
+  // Metro's status page has the origin of the app, and does not start it.
+  await page.goto('/status');
+  await writeEntry(page, DATABASE_ENTRY, connection.exportFile());
+  return result;
+}
+
 /** Opens Batch detail in an install whose only data is one ready batch, named "Spring awards". */
 export async function openStoredBatch(
   page: Page,
   { recipients, design = buildDesign(), imageBytesByPath = {} }: StoredBatch,
 ): Promise<void> {
-  await loadSqlJs();
-  const connection = createSqlJsConnection(getSqlJs());
-  const { batch } = insertReadyBatch(createTestDatabase(connection), recipients, { design });
-
-  // Metro's status page has the origin of the app, and does not start it.
-  await page.goto('/status');
-  await writeEntry(page, DATABASE_ENTRY, connection.exportFile());
+  const { batch } = await storeDatabase(page, (database) =>
+    insertReadyBatch(database, recipients, { design }),
+  );
   for (const [path, bytes] of Object.entries(imageBytesByPath)) {
     await writeEntry(page, { ...FILE_STORE, key: createFakeFileStore().getDocumentUri(path) }, bytes);
   }
