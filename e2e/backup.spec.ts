@@ -1,5 +1,6 @@
 import { captureDownload, expect, openApp, reloadApp, test } from './support';
-import { chooseBackupFile, openSettingsRow, pressButton } from './support/backup';
+import { chooseBackupFile, openSettingsRow } from './support/backup';
+import { pressButton } from './support/controls';
 
 test('records move to a fresh install and survive its restart', async ({ page, browser }) => {
   await openApp(page, { sampleData: 'small' });

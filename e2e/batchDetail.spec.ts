@@ -1,24 +1,25 @@
 import { unzipSync } from 'fflate';
 import { buildRecipients } from '../test/support/factories';
-import { captureDownload, expect, readPdfText, test } from './support';
-import { getButton, waitUntilTouchable } from './support/editor';
+import { captureDownload, expect, test } from './support';
+import { pressButton } from './support/controls';
+import { waitUntilTouchable } from './support/editor';
+import { readPageTexts } from './support/pdf';
 import { openStoredBatch } from './support/storedBatch';
 
 test('a selection is exported as a merged PDF and as a ZIP, in list order', async ({ page }) => {
   await openStoredBatch(page, { recipients: buildRecipients(5) });
-  await getButton(page, 'Select').click();
+  await pressButton(page, 'Select');
   for (const name of ['Diego Alvarez', 'Ben Carter']) await page.getByRole('checkbox', { name }).click();
 
-  await getButton(page, 'Export').click();
-  const pdf = await captureDownload(page, () => getButton(page, 'Share PDF').click());
-  await getButton(page, 'Export').click();
+  await pressButton(page, 'Export');
+  const pdf = await captureDownload(page, () => pressButton(page, 'Share PDF'));
+  await pressButton(page, 'Export');
   await page.getByRole('radio', { name: 'A file for each person' }).click();
-  const zip = await captureDownload(page, () => getButton(page, 'Share ZIP').click());
+  const zip = await captureDownload(page, () => pressButton(page, 'Share ZIP'));
 
-  expect(readPdfText(pdf.bytes).replaceAll(' ', '').split('\f')).toEqual([
+  expect(readPageTexts(pdf.bytes)).toEqual([
     expect.stringContaining('BenCarter'),
     expect.stringContaining('DiegoAlvarez'),
-    '',
   ]);
   expect(Object.keys(unzipSync(zip.bytes))).toEqual([
     'No. 2027-0002 Ben Carter.pdf',
@@ -28,7 +29,7 @@ test('a selection is exported as a merged PDF and as a ZIP, in list order', asyn
 
 test('Ceremony steps forward on a swipe or a tap, and back on a tap at the left', async ({ page }) => {
   await openStoredBatch(page, { recipients: buildRecipients(3) });
-  await getButton(page, 'Ceremony').click();
+  await pressButton(page, 'Ceremony');
   await page.getByText('1 of 3', { exact: true }).waitFor();
   await waitUntilTouchable(page);
 

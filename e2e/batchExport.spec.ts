@@ -6,9 +6,10 @@ import { EMPTY_SLOTS } from '../src/domain/design';
 import { FRAME_ID } from '../src/domain/designOptions';
 import type { RecipientFields } from '../src/domain/records';
 import { buildDesign, buildRecipients } from '../test/support/factories';
-import { captureDownload, expect, readPdfText, test } from './support';
-import { getButton } from './support/editor';
+import { captureDownload, expect, test } from './support';
+import { pressButton } from './support/controls';
 import { createPhoto, measureImageDifference, rasterizePdfPage } from './support/exportedImages';
+import { readPageTexts } from './support/pdf';
 import { openStoredBatch } from './support/storedBatch';
 
 const MAX_MERGED_BYTE_COUNT = 3_000_000;
@@ -21,20 +22,15 @@ const SEAL: SealArtwork = {
 };
 
 async function shareMergedPdf(page: Page): Promise<Buffer> {
-  await getButton(page, 'Export').click();
-  return (await captureDownload(page, () => getButton(page, 'Share PDF').click())).bytes;
+  await pressButton(page, 'Export');
+  return (await captureDownload(page, () => pressButton(page, 'Share PDF'))).bytes;
 }
 
 async function shareZip(page: Page, choiceLabels: string[]): Promise<Record<string, Uint8Array>> {
-  await getButton(page, 'Export').click();
+  await pressButton(page, 'Export');
   await page.getByRole('radio', { name: 'A file for each person' }).click();
   for (const name of choiceLabels) await page.getByRole('radio', { name, exact: true }).click();
-  return unzipSync((await captureDownload(page, () => getButton(page, 'Share ZIP').click())).bytes);
-}
-
-/** pdftotext guesses spaces from the gaps of a script font, so they are removed. */
-function readPageTexts(pdf: Uint8Array): string[] {
-  return readPdfText(pdf).replaceAll(' ', '').split('\f').slice(0, -1);
+  return unzipSync((await captureDownload(page, () => pressButton(page, 'Share ZIP'))).bytes);
 }
 
 function buildNameMatchers(recipients: RecipientFields[]): unknown[] {

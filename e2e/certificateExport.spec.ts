@@ -10,13 +10,13 @@ import {
   test,
   type DownloadedFile,
 } from './support';
-import { getButton } from './support/editor';
+import { pressButton } from './support/controls';
 import { measureImageDifference, rasterizePdfPage } from './support/exportedImages';
 
 const MAX_RENDERER_DIFFERENCE = 6;
 
 function sharePdf(page: Page): Promise<DownloadedFile> {
-  return captureDownload(page, () => getButton(page, 'Share').click());
+  return captureDownload(page, () => pressButton(page, 'Share'));
 }
 
 test.beforeEach(async ({ page }) => {
@@ -47,11 +47,11 @@ for (const { qualityLabel, ...expectedInfo } of [
     page,
   }) => {
     const pdf = await sharePdf(page);
-    await getButton(page, 'Export').click();
+    await pressButton(page, 'Export');
     await page.getByRole('radio', { name: expectedInfo.format }).click();
     await page.getByRole('radio', { name: qualityLabel }).click();
 
-    const { bytes } = await captureDownload(page, () => getButton(page, 'Save to folder').click());
+    const { bytes } = await captureDownload(page, () => pressButton(page, 'Save to folder'));
 
     expect(readImageInfo(bytes)).toEqual(expectedInfo);
     expect(await measureImageDifference(page, bytes, rasterizePdfPage(pdf.bytes, 1))).toBeLessThan(
@@ -61,7 +61,7 @@ for (const { qualityLabel, ...expectedInfo } of [
 }
 
 test('a double tap zooms the full-screen preview', async ({ page }) => {
-  await getButton(page, 'Certificate for Priya Raman').click();
+  await pressButton(page, 'Certificate for Priya Raman');
   const viewport = page.getByTestId('zoom-viewport');
 
   await viewport.dblclick();

@@ -1,10 +1,11 @@
 import { expect, openApp, test } from './support';
-import { getButton, getCenter } from './support/editor';
+import { getButton, pressButton } from './support/controls';
+import { getCenter } from './support/editor';
 
 test('a double tap on Back closes one screen', async ({ page }) => {
   await openApp(page);
-  await getButton(page, 'New batch').click();
-  await getButton(page, 'Achievement').click();
+  await pressButton(page, 'New batch');
+  await pressButton(page, 'Achievement');
   const { x, y } = await getCenter(getButton(page, 'Back'));
 
   await page.mouse.dblclick(x, y);

@@ -1,15 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { Point } from '../src/domain/geometry';
 import { expect, openApp, reloadApp, test } from './support';
-import {
-  getButton,
-  getCanvasText,
-  getCenter,
-  getInput,
-  openNewCertificate,
-  startDrag,
-  tapCanvasText,
-} from './support/editor';
+import { getButton, getInput, pressButton } from './support/controls';
+import { getCanvasText, getCenter, openNewCertificate, startDrag, tapCanvasText } from './support/editor';
 
 async function getNameCenter(page: Page): Promise<Point> {
   const { x, y } = await getCenter(getCanvasText(page, 'name'));
@@ -40,10 +33,10 @@ test('a drag snaps to the centre', async ({ page }) => {
 test('a drag is one step of Undo and Redo', async ({ page }) => {
   const { start, end } = await dragName(page);
 
-  await getButton(page, 'Undo').click();
+  await pressButton(page, 'Undo');
   await expect.poll(() => getNameCenter(page)).toEqual(start);
 
-  await getButton(page, 'Redo').click();
+  await pressButton(page, 'Redo');
   await expect.poll(() => getNameCenter(page)).toEqual(end);
 });
 
@@ -64,7 +57,7 @@ test('a tap on the canvas focuses the field, and a chip inserts at its cursor', 
   await expect(getInput(page, 'Subtitle')).toBeFocused();
 
   await page.keyboard.press('Home');
-  await getButton(page, '{name}').click();
+  await pressButton(page, '{name}');
   await expect(getInput(page, 'Subtitle')).toBeFocused();
   await page.keyboard.type(', star');
 
@@ -73,10 +66,10 @@ test('a tap on the canvas focuses the field, and a chip inserts at its cursor', 
 
 test('Back from a saved certificate leads to Home, where no draft is left', async ({ page }) => {
   await getButton(page, 'Save certificate').dblclick();
-  await getButton(page, 'I understand').click();
+  await pressButton(page, 'I understand');
   await expect(page.getByText('Certificate saved')).toBeVisible();
 
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
 
   await expect(page.getByRole('button', { name: /Amara Okafor/ })).toHaveCount(1);
   await expect(page.getByText('Draft')).toHaveCount(0);

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { readImageInfo } from '../test/support/imageBytes';
 import { captureDownload, chooseFile, expect, openApp, test } from './support';
 import { authorizeAndSaveSeal, openSealsTab, SEAL_PNG_PATH } from './support/assets';
-import { getButton } from './support/editor';
+import { getButton, pressButton } from './support/controls';
 import { applyCrop, chooseFormPhoto, openAddForm } from './support/forms';
 
 /** Of 255. JPEG changes a flat colour slightly. */
@@ -41,13 +41,13 @@ test('a transparent PNG seal shows the paper through it in every export format',
   await openApp(page);
   await openSealsTab(page);
   await getButton(page, 'Upload PNG').first().click();
-  await chooseFile(page, () => getButton(page, 'Choose from Photos').click(), SEAL_PNG_PATH);
+  await chooseFile(page, () => pressButton(page, 'Choose from Photos'), SEAL_PNG_PATH);
   await authorizeAndSaveSeal(page);
-  await getButton(page, 'Save certificate').click();
-  await getButton(page, 'I understand').click();
+  await pressButton(page, 'Save certificate');
+  await pressButton(page, 'I understand');
 
   for (const format of ['PNG', 'JPG', 'PDF']) {
-    await getButton(page, 'Export').click();
+    await pressButton(page, 'Export');
     const sheet = page.getByLabel('Export certificate');
     await sheet.getByRole('radio', { name: format }).click();
     const { bytes } = await captureDownload(page, () => sheet.getByRole('button', { name: 'Share' }).click());

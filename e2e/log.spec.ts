@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 import { read, utils } from 'xlsx';
 import { captureDownload, expect, openApp, readPdfText, test } from './support';
+import { openTab } from './support/controls';
 
 async function exportSampleLog(page: Page, formatName: string): Promise<Uint8Array> {
   await openApp(page, { sampleData: 'small', ownedPlan: 'lifetime' });
-  await page.getByRole('tab', { name: 'Log' }).click();
+  await openTab(page, 'Log');
   await page.getByRole('button', { name: 'Export log' }).click();
   await expect(page.getByText('Export 29 entries')).toBeVisible();
   await page.getByRole('radio', { name: formatName }).click();

@@ -1,5 +1,5 @@
 import { captureDownload, expect, openApp, test } from './support';
-import { getButton } from './support/editor';
+import { pressButton } from './support/controls';
 import { confirmFormReview, openShareTemplateOfNewForm } from './support/templateSharing';
 
 /** Inside the first mask that "Cover an area" adds, in fractions of the page. The form prints a name there. */
@@ -7,7 +7,7 @@ const MASKED_AREA = { x: 0.32, y: 0.44, width: 0.36, height: 0.08 };
 
 /** Shares the file, and returns the difference between the lightest and the darkest pixel of MASKED_AREA. */
 async function measureSharedContrast(page) {
-  const { bytes } = await captureDownload(page, () => getButton(page, 'Share template file').click());
+  const { bytes } = await captureDownload(page, () => pressButton(page, 'Share template file'));
   return page.evaluate(
     async ([base64, area]) => {
       const bitmap = await createImageBitmap(await (await fetch(`data:;base64,${base64}`)).blob());
@@ -30,12 +30,12 @@ async function measureSharedContrast(page) {
 test('pixels under a mask are absent from the shared background', async ({ page }) => {
   await openApp(page);
   await openShareTemplateOfNewForm(page);
-  await getButton(page, 'Check the form').click();
+  await pressButton(page, 'Check the form');
   await confirmFormReview(page);
   expect(await measureSharedContrast(page)).toBeGreaterThan(100);
 
   await page.getByRole('button', { name: /^Scanned form/ }).click();
-  await getButton(page, 'Cover an area').click();
+  await pressButton(page, 'Cover an area');
   await page.getByText('Area 1').waitFor();
   await confirmFormReview(page);
 

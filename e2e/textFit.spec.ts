@@ -5,8 +5,9 @@ import type { Box } from '../src/domain/geometry';
 import { layoutCertificate } from '../src/rendering/layoutCertificate';
 import type { CertificateScene } from '../src/rendering/scene';
 import { expect, openApp, printHtml, readPdfPageCount, readPdfText, test } from './support';
+import { getInput, openTab } from './support/controls';
 import { DEVICES } from './support/devices';
-import { getInput, openNewCertificate } from './support/editor';
+import { openNewCertificate } from './support/editor';
 import { measureLines, type MeasuredLine } from './support/measureLines';
 import { buildPrintDocument } from './support/printDocument';
 import { TEXT_CASES, type TextCase } from './support/textCases';
@@ -33,10 +34,10 @@ function layoutCase({ name, title, body }: TextCase): CertificateScene {
 }
 
 async function typeCase(page: Page, { name, title, body }: TextCase): Promise<void> {
-  await page.getByRole('tab', { name: 'Wording' }).click();
+  await openTab(page, 'Wording');
   await getInput(page, 'Title').fill(title);
   await getInput(page, 'Body').fill(body);
-  await page.getByRole('tab', { name: 'Details' }).click();
+  await openTab(page, 'Details');
   await getInput(page, 'Recipient name').fill(name);
 }
 

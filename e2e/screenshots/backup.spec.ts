@@ -12,7 +12,8 @@ import {
   setSwitches,
   test,
 } from '../support';
-import { chooseBackupFile, enterPassword, openSettingsRow, pressButton } from '../support/backup';
+import { chooseBackupFile, enterPassword, openSettingsRow } from '../support/backup';
+import { pressButton } from '../support/controls';
 
 const BACKUP = readFileSync(path.resolve(__dirname, '../../test/fixtures/backups/v1/encrypted.cfbackup'));
 

@@ -1,6 +1,6 @@
 import { chooseFile, openApp, saveScreenshot, saveScreenshotVariants, setSwitches, test } from '../support';
 import { chooseRosterFixture, openNewBatch, pasteRoster } from '../support/batchImport';
-import { getButton } from '../support/editor';
+import { getButton, pressButton } from '../support/controls';
 
 const FIRST_NAMES = ['Leo', 'Aisha', 'Noah', 'Mei', 'Omar', 'Freya', 'Tomás'];
 const LAST_NAMES = ['Martins', 'Khan', 'Becker', 'Tanaka', 'Haddad', 'Lindqvist'];
@@ -35,30 +35,30 @@ test('Batch import from a file', async ({ page }) => {
     await saveScreenshot(page, `import-${stateName}`);
   }
 
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
   await chooseRosterFixture(page, 'first-sheet-empty.xlsx');
-  await getButton(page, 'Sheet: Roster').click();
+  await pressButton(page, 'Sheet: Roster');
   await saveScreenshot(page, 'import-sheets');
 
-  await getButton(page, 'Close').click();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
   await saveScreenshot(page, 'import-replace');
 
   await chooseRosterFixture(page, 'first-and-last-name-columns.csv');
   await page.getByText('Name order').waitFor();
   await saveScreenshot(page, 'import-name-order');
 
-  await getButton(page, 'Preview 3 certificates').click();
+  await pressButton(page, 'Preview 3 certificates');
   await page.getByText('All text fits').waitFor();
   await saveScreenshot(page, 'proof-clear');
 
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
   await pasteRoster(page, 'Class,Phone\n4A,07700 900114');
   await page.getByText('Which column has the names?').waitFor();
   await saveScreenshot(page, 'import-no-name-column');
 
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await pasteRoster(
     page,
     'Name,Phone\nLeo Martins,\nAisha Khan,4.477E+11\nNoah Becker,123\nLeo Martins,\nTotal: 4,',
@@ -66,7 +66,7 @@ test('Batch import from a file', async ({ page }) => {
   await page.getByText('3 to fix').waitFor();
   await saveScreenshot(page, 'import-problems');
 
-  await getButton(page, 'See all 3 rows to fix').click();
+  await pressButton(page, 'See all 3 rows to fix');
   await saveScreenshot(page, 'import-problem-list');
 
   await getButton(page, 'Fix').first().click();
@@ -83,17 +83,17 @@ test('Columns, proof and generation', async ({ page }) => {
   await page.getByText('28 ready').waitFor();
   await saveScreenshotVariants(page, 'import-columns');
 
-  await getButton(page, 'Column “Class”: Group').click();
+  await pressButton(page, 'Column “Class”: Group');
   await saveScreenshot(page, 'import-column-role');
 
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
   await setSwitches(page, { diskFull: true });
-  await getButton(page, 'Preview 28 certificates').click();
+  await pressButton(page, 'Preview 28 certificates');
   await getButton(page, 'Try again').waitFor();
   await saveScreenshot(page, 'proof-error');
 
   await setSwitches(page, { diskFull: false });
-  await getButton(page, 'Try again').click();
+  await pressButton(page, 'Try again');
   await page.getByText('1 certificate needs a look').waitFor();
   await saveScreenshotVariants(page, 'proof');
 
@@ -103,15 +103,15 @@ test('Columns, proof and generation', async ({ page }) => {
   await page.getByRole('button', { name: /Mei Tanaka/ }).click();
   await saveScreenshot(page, 'proof-flagged');
 
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
   const file = { name: 'school.csv', mimeType: 'text/csv', buffer: Buffer.from(joinRows(buildRows(9000))) };
-  await chooseFile(page, () => getButton(page, 'Choose a file').click(), file);
-  await getButton(page, 'Preview 9000 certificates').click();
+  await chooseFile(page, () => pressButton(page, 'Choose a file'), file);
+  await pressButton(page, 'Preview 9000 certificates');
   await page.getByText('Checking every certificate').waitFor();
   await saveScreenshot(page, 'proof-checking');
 
-  await getButton(page, 'Generate 9000 certificates').click();
-  await getButton(page, 'I understand').click();
+  await pressButton(page, 'Generate 9000 certificates');
+  await pressButton(page, 'I understand');
   await saveScreenshot(page, 'proof-generating');
 });

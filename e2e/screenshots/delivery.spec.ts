@@ -1,44 +1,44 @@
 import { createTranslator } from '../../src/i18n/translator';
 import { buildRecipient } from '../../test/support/factories';
 import { emulateDevice, saveScreenshot, saveScreenshotVariants, setSwitches, test } from '../support';
-import { getButton } from '../support/editor';
+import { getButton, pressButton } from '../support/controls';
 import { openSampleBatch } from '../support/sampleBatch';
 import { openStoredBatch } from '../support/storedBatch';
 
 test('Send in order from the first undelivered recipient to the summary', async ({ page }) => {
   await openSampleBatch(page);
-  await getButton(page, 'Send in order').click();
+  await pressButton(page, 'Send in order');
   await getButton(page, 'Skip').click({ trial: true });
   await saveScreenshot(page, 'send-resumed');
   await page.getByRole('button', { name: 'Message' }).click();
   await saveScreenshot(page, 'send-message');
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
 
-  await getButton(page, 'Skip').click();
-  await getButton(page, 'Skip').click();
+  await pressButton(page, 'Skip');
+  await pressButton(page, 'Skip');
   await getButton(page, 'Skip').click({ trial: true });
   await saveScreenshot(page, 'send-no-phone');
-  await getButton(page, 'Mark delivered').click();
+  await pressButton(page, 'Mark delivered');
   await getButton(page, 'Skip').click({ trial: true });
   await saveScreenshotVariants(page, 'send');
 
-  for (let count = 0; count < 6; count += 1) await getButton(page, 'Mark delivered').click();
+  for (let count = 0; count < 6; count += 1) await pressButton(page, 'Mark delivered');
   await getButton(page, 'Done').click({ trial: true });
   await saveScreenshotVariants(page, 'send-summary');
-  await getButton(page, 'Go back to 2 skipped').click();
-  await getButton(page, 'Mark delivered').click();
-  await getButton(page, 'Mark delivered').click();
+  await pressButton(page, 'Go back to 2 skipped');
+  await pressButton(page, 'Mark delivered');
+  await pressButton(page, 'Mark delivered');
   await getButton(page, 'Done').click({ trial: true });
   await saveScreenshot(page, 'send-complete');
 });
 
 test('Send in order without SMS and on a full disk', async ({ page }) => {
   await openSampleBatch(page, { smsUnavailable: true });
-  await getButton(page, 'Send in order').click();
+  await pressButton(page, 'Send in order');
   await getButton(page, 'Skip').click({ trial: true });
   await saveScreenshot(page, 'send-no-sms');
   await setSwitches(page, { diskFull: true });
-  await getButton(page, 'Mark delivered').click();
+  await pressButton(page, 'Mark delivered');
   await page.getByRole('alert').waitFor();
   await saveScreenshot(page, 'send-disk-full');
 });
@@ -66,21 +66,21 @@ test('Ceremony', async ({ page }) => {
     buildRecipient({ name: '田中 芽衣' }),
   ];
   await openStoredBatch(page, { recipients });
-  await getButton(page, 'Ceremony').click();
+  await pressButton(page, 'Ceremony');
   await saveScreenshotVariants(page, 'ceremony');
-  await getButton(page, 'Calling order').click();
+  await pressButton(page, 'Calling order');
   await saveScreenshot(page, 'ceremony-order');
   await page.getByRole('radio', { name: 'As listed' }).click();
-  await getButton(page, 'Jump to a name').click();
+  await pressButton(page, 'Jump to a name');
   await saveScreenshot(page, 'ceremony-jump');
   await page.getByRole('radio', { name: 'María' }).click();
   await saveScreenshot(page, 'ceremony-long-name');
 
   await emulateDevice(page, 'landscape');
-  await getButton(page, 'Previous').click();
+  await pressButton(page, 'Previous');
   await saveScreenshot(page, 'ceremony-landscape');
   for (const state of ['long-name', 'arabic', 'last']) {
-    await getButton(page, 'Next').click();
+    await pressButton(page, 'Next');
     await saveScreenshot(page, `ceremony-landscape-${state}`);
   }
 });

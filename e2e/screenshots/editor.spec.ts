@@ -10,17 +10,14 @@ import {
   setSwitches,
   test,
 } from '../support';
-import { getButton, getInput, openNewCertificate, startDrag, tapCanvasText } from '../support/editor';
+import { getInput, openTab, pressButton } from '../support/controls';
+import { openNewCertificate, startDrag, tapCanvasText } from '../support/editor';
 import { addForm } from '../support/forms';
 import { storeDatabase } from '../support/storedBatch';
 
 // The browser has no keyboard, so these windows are as tall as what a keyboard leaves free.
 const PHONE_WITH_KEYBOARD = { width: 390, height: 508 };
 const SMALL_PHONE_WITH_KEYBOARD = { width: 320, height: 315 };
-
-async function openTab(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name }).click();
-}
 
 async function fillDetails(page: Page): Promise<void> {
   await getInput(page, 'Organization').fill('Riverside Academy');
@@ -39,13 +36,13 @@ test('Editor: tabs and styles', async ({ page }) => {
   await startDrag(page, page.getByTestId('draggable-box'), 0, -14);
   await saveScreenshot(page, 'editor-drag');
   await page.mouse.up();
-  await getButton(page, 'Undo').click();
-  await getButton(page, 'Zoom in').click();
-  await getButton(page, 'Height: increase').click();
+  await pressButton(page, 'Undo');
+  await pressButton(page, 'Zoom in');
+  await pressButton(page, 'Height: increase');
   await saveScreenshot(page, 'editor-zoom');
-  await getButton(page, 'Zoom out').click();
-  await getButton(page, 'Reset').click();
-  await getButton(page, 'Done').click();
+  await pressButton(page, 'Zoom out');
+  await pressButton(page, 'Reset');
+  await pressButton(page, 'Done');
 
   await openTab(page, 'Wording');
   await getInput(page, 'Lead-in').click();
@@ -64,7 +61,7 @@ test('Editor: tabs and styles', async ({ page }) => {
   await saveScreenshot(page, 'editor-keyboard');
   await page.setViewportSize(SMALL_PHONE_WITH_KEYBOARD);
   await saveScreenshot(page, 'editor-keyboard-small');
-  await getButton(page, 'Hide keyboard').click();
+  await pressButton(page, 'Hide keyboard');
   await openTab(page, 'Wording');
   await getInput(page, 'Body').click();
   await saveScreenshot(page, 'editor-keyboard-wording-small');
@@ -73,7 +70,7 @@ test('Editor: tabs and styles', async ({ page }) => {
 test('Editor: problems and sheets', async ({ page }) => {
   await openApp(page);
   await openNewCertificate(page);
-  await getButton(page, 'Save certificate').click();
+  await pressButton(page, 'Save certificate');
   await saveScreenshot(page, 'editor-name-missing');
   await fillDetails(page);
 
@@ -81,39 +78,39 @@ test('Editor: problems and sheets', async ({ page }) => {
   await getInput(page, 'Body').fill('Line\n'.repeat(80));
   await openTab(page, 'Frame');
   await saveScreenshot(page, 'editor-overflow');
-  await getButton(page, 'Fix').click();
+  await pressButton(page, 'Fix');
   await getInput(page, 'Body').fill('for winning {prize} with {group}.');
   await saveScreenshot(page, 'editor-placeholder-problem');
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
   await saveScreenshot(page, 'editor-save-warning');
-  await getButton(page, 'Keep editing').click();
+  await pressButton(page, 'Keep editing');
 
   await openTab(page, 'Details');
   await page.getByRole('button', { name: /Certificate language/ }).click();
   await saveScreenshot(page, 'editor-language');
   await page.getByRole('searchbox').fill('Klingon');
   await saveScreenshot(page, 'editor-language-no-match');
-  await getButton(page, 'Close').click();
-  await getButton(page, 'More').click();
+  await pressButton(page, 'Close');
+  await pressButton(page, 'More');
   await saveScreenshot(page, 'editor-menu');
-  await getButton(page, 'Save as template').click();
+  await pressButton(page, 'Save as template');
   await saveScreenshot(page, 'editor-save-as-template');
-  await getButton(page, 'Close').click();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
   await saveScreenshot(page, 'editor-leave');
-  await getButton(page, 'Keep editing').click();
+  await pressButton(page, 'Keep editing');
 
   await setSwitches(page, { diskFull: true });
-  await getButton(page, 'Save certificate').click();
-  await getButton(page, 'Save anyway').click();
+  await pressButton(page, 'Save certificate');
+  await pressButton(page, 'Save anyway');
   await saveScreenshot(page, 'editor-save-failed');
   await setSwitches(page, { diskFull: false });
-  await getButton(page, 'Try again').click();
-  await getButton(page, 'Save anyway').click();
+  await pressButton(page, 'Try again');
+  await pressButton(page, 'Save anyway');
   await saveScreenshot(page, 'editor-disclaimer');
 
-  await getButton(page, 'I understand').click();
-  await getButton(page, 'Correct').click();
+  await pressButton(page, 'I understand');
+  await pressButton(page, 'Correct');
   await saveScreenshot(page, 'editor-correct');
   await tapCanvasText(page, 'date');
   await saveScreenshot(page, 'editor-date');
@@ -126,7 +123,7 @@ test('Editor: a seal', async ({ page }) => {
   await openTab(page, 'Seals');
   await page.getByRole('radio', { name: /^Seal/ }).first().click();
   await saveScreenshot(page, 'editor-seals');
-  await getButton(page, 'Position').click();
+  await pressButton(page, 'Position');
   await startDrag(page, page.getByTestId('resize-handle-top-right'), 16, -16);
   await page.mouse.up();
   await saveScreenshot(page, 'editor-seal-position');
@@ -136,21 +133,21 @@ test('Editor: an own form', async ({ page }) => {
   await openApp(page);
   await addForm(page);
   await saveScreenshot(page, 'editor-form');
-  await getButton(page, 'Cover areas of the form').click();
+  await pressButton(page, 'Cover areas of the form');
   await saveScreenshot(page, 'editor-form-masks');
 });
 
 test('Editor: a new batch and its draft', async ({ page }) => {
   await openApp(page);
-  await getButton(page, 'New batch').click();
-  await getButton(page, 'Achievement').click();
-  await getButton(page, 'Use').click();
+  await pressButton(page, 'New batch');
+  await pressButton(page, 'Achievement');
+  await pressButton(page, 'Use');
   await saveScreenshot(page, 'editor-new-batch');
   await tapCanvasText(page, 'subtitle');
   await getInput(page, 'Subtitle').fill('{Award}');
   await saveScreenshot(page, 'editor-column-placeholder');
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Keep draft').click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Keep draft');
   await reloadApp(page);
   await page.getByRole('button', { name: /Achievement/ }).click();
   await saveScreenshot(page, 'editor-restored-draft');
@@ -162,12 +159,12 @@ test('Editor: a generated batch', async ({ page }) => {
     .getByRole('button', { name: /Year 6 awards/ })
     .last()
     .click();
-  await getButton(page, 'Edit template').click();
+  await pressButton(page, 'Edit template');
   await getInput(page, 'Organization').fill('Hillside School');
   await saveScreenshot(page, 'editor-batch');
-  await getButton(page, 'Save changes').click();
+  await pressButton(page, 'Save changes');
   await saveScreenshot(page, 'editor-batch-confirm');
-  await getButton(page, 'Update').click();
+  await pressButton(page, 'Update');
   await page.getByText('Batch updated').waitFor();
   await saveScreenshot(page, 'editor-batch-updated');
 });

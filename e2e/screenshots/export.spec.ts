@@ -1,6 +1,7 @@
 import { buildSampleRecipients } from '../../dev/sampleData/sampleContent';
 import { openApp, saveScreenshot, saveScreenshotVariants, setSwitches, test } from '../support';
-import { getButton, getInput, openNewCertificate } from '../support/editor';
+import { getButton, getInput, openTab, pressButton } from '../support/controls';
+import { openNewCertificate } from '../support/editor';
 import { openStoredBatch } from '../support/storedBatch';
 
 test('Certificate detail from the save to the deletion', async ({ page }) => {
@@ -8,40 +9,40 @@ test('Certificate detail from the save to the deletion', async ({ page }) => {
   await openNewCertificate(page);
   await getInput(page, 'Recipient name').fill('Amara Okafor');
   await getInput(page, 'Organization').fill('Riverside Academy');
-  await getButton(page, 'Save certificate').click();
-  await getButton(page, 'I understand').click();
+  await pressButton(page, 'Save certificate');
+  await pressButton(page, 'I understand');
   await page.getByText('Certificate saved').waitFor();
   await saveScreenshotVariants(page, 'certificate-saved');
 
-  await getButton(page, 'Certificate for Amara Okafor').click();
-  await getButton(page, 'Zoom in').click();
+  await pressButton(page, 'Certificate for Amara Okafor');
+  await pressButton(page, 'Zoom in');
   await saveScreenshot(page, 'certificate-zoomed');
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
 
-  await getButton(page, 'Export').click();
+  await pressButton(page, 'Export');
   await saveScreenshot(page, 'certificate-export-pdf');
   await page.getByRole('radio', { name: 'PNG' }).click();
   await saveScreenshotVariants(page, 'certificate-export-image');
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
 
-  await getButton(page, 'Text').click();
+  await pressButton(page, 'Text');
   await saveScreenshot(page, 'certificate-text');
   await getInput(page, 'Phone').fill('123');
-  await getButton(page, 'Open messaging app').click();
+  await pressButton(page, 'Open messaging app');
   await saveScreenshot(page, 'certificate-text-invalid');
   await getInput(page, 'Phone').fill('07700 900114');
-  await getButton(page, 'Open messaging app').click();
+  await pressButton(page, 'Open messaging app');
 
-  await getButton(page, 'Mark delivered').click();
+  await pressButton(page, 'Mark delivered');
   await saveScreenshot(page, 'certificate-delivered');
 
-  await getButton(page, 'Correct').click();
+  await pressButton(page, 'Correct');
   await getInput(page, 'Recipient name').fill('Amara Chidinma Okafor-Williams');
-  await getButton(page, 'Save correction').click();
+  await pressButton(page, 'Save correction');
   await getButton(page, 'Send again').waitFor();
   await saveScreenshot(page, 'certificate-corrected');
 
-  await getButton(page, 'More').click();
+  await pressButton(page, 'More');
   await saveScreenshot(page, 'certificate-menu');
   await page.getByRole('button', { name: 'Delete certificate' }).click();
   await saveScreenshot(page, 'certificate-delete');
@@ -53,7 +54,7 @@ test('Certificate detail without SMS and on a full disk', async ({ page }) => {
   await saveScreenshot(page, 'certificate-no-sms');
 
   await setSwitches(page, { diskFull: true });
-  await getButton(page, 'Share').click();
+  await pressButton(page, 'Share');
   await page.getByRole('alert').waitFor();
   await saveScreenshot(page, 'certificate-disk-full');
 });
@@ -63,7 +64,7 @@ test('Batch export', async ({ page }) => {
     buildSampleRecipients(28, group, index * 28),
   );
   await openStoredBatch(page, { recipients });
-  await getButton(page, 'Export').click();
+  await pressButton(page, 'Export');
   await saveScreenshotVariants(page, 'batch-export');
 
   await page.getByRole('radio', { name: '4B' }).click();
@@ -72,25 +73,25 @@ test('Batch export', async ({ page }) => {
   await page.getByRole('radio', { name: 'For screen' }).click();
   await saveScreenshot(page, 'batch-export-separate');
 
-  await getButton(page, 'Share ZIP').click();
+  await pressButton(page, 'Share ZIP');
   await page.getByText(/^[3-9] of 28$/).waitFor();
   await saveScreenshot(page, 'batch-export-progress');
-  await getButton(page, 'Cancel').click();
+  await pressButton(page, 'Cancel');
 
   await getButton(page, 'Share ZIP').waitFor();
   await setSwitches(page, { diskFull: true });
-  await getButton(page, 'Share ZIP').click();
+  await pressButton(page, 'Share ZIP');
   await page.getByRole('alert').waitFor();
   await saveScreenshot(page, 'batch-export-disk-full');
 });
 
 test('a certificate whose batch was deleted', async ({ page }) => {
   await openStoredBatch(page, { recipients: buildSampleRecipients(1, '', 0) });
-  await getButton(page, 'Back').click();
-  await page.getByRole('tab', { name: 'Log' }).click();
+  await pressButton(page, 'Back');
+  await openTab(page, 'Log');
   await page.getByRole('button', { name: 'Amara Okafor' }).click();
-  await getButton(page, 'Spring awards').click();
-  await getButton(page, 'More').click();
+  await pressButton(page, 'Spring awards');
+  await pressButton(page, 'More');
   await page.getByRole('button', { name: 'Delete batch' }).click();
   await page.getByRole('dialog', { name: '?' }).getByRole('button', { name: 'Delete' }).click();
   await getButton(page, 'Go back').waitFor();

@@ -1,4 +1,5 @@
 import { openApp, saveScreenshot, saveScreenshotVariants, test } from '../support';
+import { openTab } from '../support/controls';
 
 test('Home before the first certificate', async ({ page }) => {
   await openApp(page);
@@ -19,7 +20,7 @@ test('Home and Templates with recent work', async ({ page }) => {
   await saveScreenshot(page, 'home-all-work');
 
   await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('tab', { name: 'Templates' }).click();
+  await openTab(page, 'Templates');
   await saveScreenshotVariants(page, 'templates');
 
   await page.getByRole('searchbox').fill('qzxwv');

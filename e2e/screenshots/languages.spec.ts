@@ -1,6 +1,6 @@
 import { loadLocale } from '../../src/i18n/loadLocale';
 import { captureDownload, emulateDevice, openApp, saveScreenshot, test } from '../support';
-import { getButton, getInput } from '../support/editor';
+import { getButton, getInput } from '../support/controls';
 import { saveExportedFile } from '../support/screenshots';
 
 const SCREEN_LANGUAGES = ['de', 'ru', 'ko', 'th', 'hi', 'ar'];

@@ -1,72 +1,72 @@
 import type { Page } from '@playwright/test';
 import { expect, openApp, saveScreenshot, saveScreenshotVariants, setSwitches, test } from '../support';
-import { getInput } from '../support/editor';
+import { getInput, openTab } from '../support/controls';
 
-function pressButton(page: Page, name: string): Promise<void> {
+function pressTopmostButton(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name }).last().click();
 }
 
 test('Log before the first certificate', async ({ page }) => {
   await openApp(page);
-  await page.getByRole('tab', { name: 'Log' }).click();
+  await openTab(page, 'Log');
   await saveScreenshot(page, 'log-empty');
 });
 
 test('Log with its search, dates and free export', async ({ page }) => {
   await openApp(page, { sampleData: 'small' });
-  await page.getByRole('tab', { name: 'Log' }).click();
+  await openTab(page, 'Log');
   await saveScreenshotVariants(page, 'log');
 
   await page.getByRole('searchbox').fill('ey');
   await saveScreenshot(page, 'log-search');
-  await pressButton(page, 'Daniel Reyes');
+  await pressTopmostButton(page, 'Daniel Reyes');
   await saveScreenshot(page, 'log-voided-entry');
-  await pressButton(page, 'Close');
+  await pressTopmostButton(page, 'Close');
 
   await page.getByRole('searchbox').fill('margret');
   await saveScreenshot(page, 'log-similar-matches');
   await page.getByRole('searchbox').fill('qzxwv');
   await saveScreenshot(page, 'log-no-match');
-  await pressButton(page, 'Show all entries');
+  await pressTopmostButton(page, 'Show all entries');
 
-  await pressButton(page, 'Export log');
+  await pressTopmostButton(page, 'Export log');
   await saveScreenshotVariants(page, 'log-export-free');
-  await pressButton(page, 'Close');
+  await pressTopmostButton(page, 'Close');
 
   await page.getByRole('radio', { name: 'Dates…' }).click();
   await saveScreenshot(page, 'log-dates');
-  await pressButton(page, 'From');
+  await pressTopmostButton(page, 'From');
   await page.getByTestId('calendar').fill('2099-01-01');
-  await pressButton(page, 'Done');
+  await pressTopmostButton(page, 'Done');
   await saveScreenshot(page, 'log-dates-reversed');
-  await pressButton(page, 'Last month');
-  await pressButton(page, 'Export log');
+  await pressTopmostButton(page, 'Last month');
+  await pressTopmostButton(page, 'Export log');
   await saveScreenshot(page, 'log-export-needs-pro');
 });
 
 test('Log with a corrected entry, and its export with Pro', async ({ page }) => {
   await openApp(page, { sampleData: 'small', ownedPlan: 'lifetime' });
-  await page.getByRole('tab', { name: 'Log' }).click();
-  await pressButton(page, 'Kavya Sharma');
-  await pressButton(page, 'Correct');
+  await openTab(page, 'Log');
+  await pressTopmostButton(page, 'Kavya Sharma');
+  await pressTopmostButton(page, 'Correct');
   await getInput(page, 'Recipient name').fill('Maria Fernanda de Albuquerque Cavalcanti');
-  await pressButton(page, 'Save correction');
+  await pressTopmostButton(page, 'Save correction');
   await expect(page.getByText('Correction saved')).toBeVisible();
-  await pressButton(page, 'Back');
+  await pressTopmostButton(page, 'Back');
   await saveScreenshotVariants(page, 'log-corrected-entry');
 
-  await pressButton(page, 'Export log');
+  await pressTopmostButton(page, 'Export log');
   await page.getByRole('radio', { name: 'PDF' }).click();
   await saveScreenshot(page, 'log-export-pro');
 
   await setSwitches(page, { diskFull: true });
-  await pressButton(page, 'Share');
+  await pressTopmostButton(page, 'Share');
   await expect(page.getByText('out of storage')).toBeVisible();
   await saveScreenshot(page, 'log-export-failed');
 
   await setSwitches(page, { diskFull: false });
   // The print request gets no response, so that the progress sheet stays open.
   await page.route('**/print', () => {});
-  await pressButton(page, 'Share');
+  await pressTopmostButton(page, 'Share');
   await saveScreenshot(page, 'log-export-progress');
 });

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 import { openApp, saveScreenshot, saveScreenshotVariants, setSwitches, test } from '../support';
-import { getButton } from '../support/editor';
+import { getButton, openTab, pressButton } from '../support/controls';
 
 async function openSettings(page: Page, switches?: Parameters<typeof openApp>[1]): Promise<void> {
   await openApp(page, switches);
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
 }
 
 /** The accessible name of a row is its title followed by its value. */
@@ -37,11 +37,11 @@ test('Language, Privacy and Licences', async ({ page }) => {
   await openSettings(page);
   await pressRow(page, 'Language');
   await saveScreenshot(page, 'language');
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
 
   await pressRow(page, 'Privacy');
   await saveScreenshot(page, 'privacy');
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
 
   await pressRow(page, 'Licences');
   await saveScreenshot(page, 'licences');
@@ -58,28 +58,28 @@ test('Paywall from loading to success, and Serial format', async ({ page }) => {
   await saveScreenshot(page, 'serial-format-locked');
   await pressRow(page, 'Prefix and suffix');
   await saveScreenshot(page, 'paywall-loading');
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
 
   await setSwitches(page, { storeResponse: 'unreachable' });
   await pressRow(page, 'Prefix and suffix');
   await saveScreenshot(page, 'paywall-unreachable');
 
   await setSwitches(page, { storeResponse: 'normal' });
-  await getButton(page, 'Try again').click();
+  await pressButton(page, 'Try again');
   await saveScreenshotVariants(page, 'paywall');
 
   for (const storeResponse of ['refused', 'cancelled', 'pending'] as const) {
     await setSwitches(page, { storeResponse });
-    await getButton(page, 'Continue').click();
+    await pressButton(page, 'Continue');
     await saveScreenshot(page, `paywall-${storeResponse}`);
   }
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
 
   await setSwitches(page, { storeResponse: 'normal' });
   await pressRow(page, 'Prefix and suffix');
-  await getButton(page, 'Continue').click();
+  await pressButton(page, 'Continue');
   await saveScreenshot(page, 'paywall-success');
-  await getButton(page, 'Done').click();
+  await pressButton(page, 'Done');
 
   await page.getByRole('textbox', { name: 'Prefix' }).fill('MAPLE/');
   await page.getByRole('textbox', { name: 'Suffix' }).fill('6');
@@ -89,7 +89,7 @@ test('Paywall from loading to success, and Serial format', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Suffix' }).fill('/Y6');
   await page.getByRole('textbox', { name: 'Next number' }).fill('120');
   await saveScreenshotVariants(page, 'serial-format');
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
   await saveScreenshot(page, 'serial-format-confirmation');
 });
 

@@ -7,7 +7,7 @@ import {
   test,
 } from '../support';
 import { authorizeAndSaveSeal, fillSealLines, openSealsTab } from '../support/assets';
-import { getButton } from '../support/editor';
+import { getButton, openTab, pressButton } from '../support/controls';
 import {
   confirmFormReview,
   openShareTemplateFromMenu,
@@ -25,7 +25,7 @@ const REFUSED_CONTENTS = {
 test('Share template', async ({ page }) => {
   await openApp(page);
   await openSealsTab(page);
-  await getButton(page, 'Make a seal').click();
+  await pressButton(page, 'Make a seal');
   await fillSealLines(page, ['RIVERSIDE', '2027', 'ACADEMY']);
   await authorizeAndSaveSeal(page);
   await openShareTemplateFromMenu(page);
@@ -37,24 +37,24 @@ test('Share and import a scanned form', async ({ page }) => {
   await openShareTemplateOfNewForm(page);
   await saveScreenshot(page, 'share-template-form-left-out');
 
-  await getButton(page, 'Check the form').click();
-  await getButton(page, 'Cover an area').click();
+  await pressButton(page, 'Check the form');
+  await pressButton(page, 'Cover an area');
   await saveScreenshotVariants(page, 'share-template-form-review');
 
   await confirmFormReview(page);
   await saveScreenshot(page, 'share-template-form-included');
 
-  const file = await captureDownload(page, () => getButton(page, 'Share template file').click());
+  const file = await captureDownload(page, () => pressButton(page, 'Share template file'));
   await openApp(page);
-  await page.getByRole('tab', { name: 'Templates' }).click();
-  await chooseFile(page, () => getButton(page, 'Import template file').click(), file.path);
+  await openTab(page, 'Templates');
+  await chooseFile(page, () => pressButton(page, 'Import template file'), file.path);
   await getButton(page, 'Add to My forms').waitFor();
   await saveScreenshot(page, 'import-template-form');
 });
 
 test('Import template file and My forms', async ({ page }) => {
   await openApp(page);
-  await page.getByRole('tab', { name: 'Templates' }).click();
+  await openTab(page, 'Templates');
   const pickFile = (file) =>
     chooseFile(
       page,
@@ -76,14 +76,14 @@ test('Import template file and My forms', async ({ page }) => {
   await getButton(page, 'Add to My forms').waitFor();
   await saveScreenshotVariants(page, 'import-template');
 
-  await getButton(page, 'Add to My forms').click();
+  await pressButton(page, 'Add to My forms');
   await saveScreenshot(page, 'template-preview-imported');
 
-  await getButton(page, 'Delete').click();
+  await pressButton(page, 'Delete');
   await saveScreenshot(page, 'template-preview-delete');
 
-  await getButton(page, 'Cancel').click();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Back');
   await saveScreenshot(page, 'templates-my-forms');
 
   await pickFile(FIXTURE_PATH);

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import type { Page } from '@playwright/test';
-import { getButton, getCenter, getInput, openNewCertificate } from './editor';
+import { getInput, openTab, pressButton } from './controls';
+import { getCenter, openNewCertificate } from './editor';
 
 const IMAGE_DIRECTORY = path.resolve(__dirname, '../../test/fixtures/images');
 
@@ -18,7 +19,7 @@ export async function openSealsTab(page: Page): Promise<void> {
   await openNewCertificate(page);
   await getInput(page, 'Recipient name').fill('Amara Okafor');
   await getInput(page, 'Organization').fill('Riverside Academy');
-  await page.getByRole('tab', { name: 'Seals' }).click();
+  await openTab(page, 'Seals');
 }
 
 export async function fillSealLines(page: Page, [top, center, bottom]: string[]): Promise<void> {
@@ -29,7 +30,7 @@ export async function fillSealLines(page: Page, [top, center, bottom]: string[])
 
 export async function authorizeAndSaveSeal(page: Page): Promise<void> {
   await page.getByRole('checkbox', { name: 'I am authorized to use this seal.' }).click();
-  await getButton(page, 'Save seal').click();
+  await pressButton(page, 'Save seal');
 }
 
 /** Draws a row of slanted loops that shrink, and underlines it. */

@@ -1,12 +1,9 @@
 import type { Page } from '@playwright/test';
+import { openTab, pressButton } from './controls';
 import { chooseFile } from './files';
 
-export function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 export async function openSettingsRow(page: Page, name: 'Back up' | 'Restore a backup'): Promise<void> {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await page.getByRole('button', { name }).click();
 }
 

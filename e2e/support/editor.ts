@@ -1,12 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-
-export function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getInput(page: Page, name: string): Locator {
-  return page.getByRole('textbox', { name, exact: true });
-}
+import { getInput, pressButton } from './controls';
 
 /** Returns the first line of a field on the canvas of the Editor. */
 export function getCanvasText(page: Page, fieldId: string): Locator {
@@ -51,6 +44,6 @@ export async function openNewCertificate(page: Page, templateName: string = 'Ach
     .getByRole('button', { name: new RegExp(`^${templateName}`) })
     .first()
     .click();
-  await getButton(page, 'Use').click();
+  await pressButton(page, 'Use');
   await getInput(page, 'Recipient name').waitFor();
 }

@@ -1,20 +1,20 @@
 import type { Page } from '@playwright/test';
 import { FORM_PHOTO_PATH } from './assets';
-import { getButton, getInput } from './editor';
+import { getButton, getInput, openTab, pressButton } from './controls';
 import { chooseFile } from './files';
 
 export async function openAddForm(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Templates' }).click();
-  await getButton(page, 'Add my form').click();
+  await openTab(page, 'Templates');
+  await pressButton(page, 'Add my form');
 }
 
 export async function chooseFormPhoto(page: Page): Promise<void> {
-  await chooseFile(page, () => getButton(page, 'Choose from Photos').click(), FORM_PHOTO_PATH);
+  await chooseFile(page, () => pressButton(page, 'Choose from Photos'), FORM_PHOTO_PATH);
   await getButton(page, 'Rotate').waitFor();
 }
 
 export async function applyCrop(page: Page): Promise<void> {
-  await getButton(page, 'Continue').click();
+  await pressButton(page, 'Continue');
   await getButton(page, 'Cover an area').waitFor();
 }
 
@@ -23,7 +23,7 @@ export async function addForm(page: Page): Promise<void> {
   await openAddForm(page);
   await chooseFormPhoto(page);
   await applyCrop(page);
-  await getButton(page, 'Continue').click();
+  await pressButton(page, 'Continue');
   await getInput(page, 'Template name').fill('Sunday school merit');
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
 }

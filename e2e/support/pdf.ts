@@ -23,3 +23,8 @@ export function readPdfPageSize(pdf: Uint8Array): Size {
   const [width, height] = readInfoNumbers(pdf, /^Page size: +([\d.]+) x ([\d.]+)/m).map(Math.round);
   return { width, height };
 }
+
+/** pdftotext guesses spaces from the gaps of a script font, so they are removed. */
+export function readPageTexts(pdf: Uint8Array): string[] {
+  return readPdfText(pdf).replaceAll(' ', '').split('\f').slice(0, -1);
+}

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
-import { getButton } from './editor';
+import { getButton, pressButton } from './controls';
 import { addForm } from './forms';
 
 export async function openShareTemplateFromMenu(page: Page): Promise<void> {
-  await getButton(page, 'More').click();
+  await pressButton(page, 'More');
   await page.getByRole('button', { name: /^Share template/ }).click();
   await getButton(page, 'Share template file').waitFor();
 }
@@ -15,6 +15,6 @@ export async function openShareTemplateOfNewForm(page: Page): Promise<void> {
 
 export async function confirmFormReview(page: Page): Promise<void> {
   await page.getByRole('checkbox', { name: 'No seal, signature or name is showing.' }).click();
-  await getButton(page, 'Include the form').click();
+  await pressButton(page, 'Include the form');
   await page.getByText('Covered areas are erased').waitFor();
 }
