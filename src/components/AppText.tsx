@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { useTranslation } from '../hooks/useTranslation';
-import { TYPOGRAPHY, useColors, type TextVariant, type ThemeColors } from '../theme';
+import { MAX_FONT_SCALE, TYPOGRAPHY, useColors, type TextVariant, type ThemeColors } from '../theme';
 
 export type TextTone = 'primary' | 'secondary' | 'accent' | 'onAccent' | 'danger' | 'success';
 
@@ -10,8 +10,6 @@ interface AppTextProps extends TextProps {
   tone?: TextTone;
   isCentered?: boolean;
 }
-
-const MAX_FONT_SCALE = 2;
 
 export function getToneColor(colors: ThemeColors, tone: TextTone): string {
   const toneColors: Record<TextTone, string> = {

@@ -58,13 +58,19 @@ export function ChipGroup({ children }: { children: ReactNode }): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  touchTarget: { minHeight: SIZES.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  touchTarget: {
+    minHeight: SIZES.touchTarget,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: SPACING.xs,
+  },
   chip: {
     minHeight: 36,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
     paddingHorizontal: 14,
+    paddingVertical: SPACING.xs,
     borderRadius: RADII.pill,
     borderWidth: 1,
     borderColor: colors.divider,

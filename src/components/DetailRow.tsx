@@ -9,15 +9,15 @@ interface DetailRowProps {
   children: ReactNode;
 }
 
-/** A label and its value, for a RowGroup. */
+/** A label and its value, for a RowGroup. A value that does not fit moves under the label. */
 export function DetailRow({ label, children }: DetailRowProps): ReactElement {
   return (
     <View style={styles.row}>
-      <AppText variant="detail" tone="secondary">
+      <AppText variant="detail" tone="secondary" style={styles.text}>
         {label}
       </AppText>
       {typeof children === 'string' ? (
-        <AppText variant="bodyStrong" style={styles.value}>
+        <AppText variant="bodyStrong" style={styles.text}>
           {children}
         </AppText>
       ) : (
@@ -31,9 +31,11 @@ const styles = StyleSheet.create({
   row: {
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.lg,
+    columnGap: SPACING.lg,
   },
-  value: { flexShrink: 1, paddingVertical: SPACING.sm },
+  text: { flexShrink: 1, paddingVertical: SPACING.xs },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { SIZES, SPACING } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -34,10 +35,11 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
       {leading}
-      {icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : undefined} />}
+      {icon && !hasLargeText && <IconTile icon={icon} tone={isDestructive ? 'danger' : undefined} />}
       <View style={styles.body}>
         <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText variant="bodyStrong" tone={isDestructive ? 'danger' : 'primary'}>

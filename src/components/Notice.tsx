@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles, RADII, SPACING, useColors, type StatusTone } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -20,10 +20,14 @@ export const TONE_ICONS: Record<StatusTone, IconName> = {
   danger: 'alert-circle',
 };
 
+/** With less width beside it, the action moves under the texts. */
+const MIN_TEXT_WIDTH = 190;
+
 /** An inline message that stays until its cause is gone. */
 export function Notice({ tone, title, message, action }: NoticeProps): ReactElement {
   const styles = useStyles();
   const { text, tint } = useColors().status[tone];
+  const { fontScale } = useWindowDimensions();
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
@@ -32,7 +36,7 @@ export function Notice({ tone, title, message, action }: NoticeProps): ReactElem
     >
       <Icon name={TONE_ICONS[tone]} color={text} />
       <View style={styles.content}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           {title ? <AppText variant="labelStrong">{title}</AppText> : null}
           {message ? (
             <AppText variant="detail" tone={title ? 'secondary' : 'primary'}>
@@ -58,5 +62,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.cardBorder,
   },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 190, gap: 2, paddingVertical: SPACING.sm },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 2, paddingVertical: SPACING.sm },
 }));

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { DEFAULT_MIN_BOX_SIZE, moveBox, resizeFromCenter, type ResizeLimits } from '../domain/boxEditing';
 import type { Point, RelativeBox } from '../domain/geometry';
 import { useTranslation } from '../hooks/useTranslation';
-import { SPACING } from '../theme';
+import { COMPACT_FONT_SCALE, SPACING } from '../theme';
 import { AppText } from './AppText';
 import { RepeatButton } from './RepeatButton';
 import { StepperRow } from './StepperRow';
@@ -41,7 +41,7 @@ export function NudgePad({
   return (
     <View style={styles.pad}>
       <View style={styles.positionRow}>
-        <AppText variant="label" tone="secondary">
+        <AppText variant="label" tone="secondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {t('nudge.position')}
         </AppText>
         <View style={styles.arrows}>

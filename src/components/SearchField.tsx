@@ -2,7 +2,15 @@ import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { MAX_NAME_LENGTH } from '../domain/limits';
 import { useTranslation } from '../hooks/useTranslation';
-import { createThemedStyles, RADII, SIZES, SPACING, TYPOGRAPHY, useColors } from '../theme';
+import {
+  COMPACT_FONT_SCALE,
+  createThemedStyles,
+  RADII,
+  SIZES,
+  SPACING,
+  TYPOGRAPHY,
+  useColors,
+} from '../theme';
 import { Icon } from './Icon';
 import { PressableSurface } from './PressableSurface';
 
@@ -27,6 +35,7 @@ export function SearchField({ placeholder, value, autoFocus, onChangeText }: Sea
         placeholder={placeholder}
         placeholderTextColor={colors.placeholderText}
         keyboardAppearance={colors.isDark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         value={value}
         onChangeText={onChangeText}
         maxLength={MAX_NAME_LENGTH}

@@ -15,6 +15,13 @@ export function SectionTitle({ title, trailing }: { title: string; trailing?: Re
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: SPACING.xxl, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  row: {
+    minHeight: SPACING.xxl,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
   title: { flexGrow: 1, flexShrink: 1 },
 });

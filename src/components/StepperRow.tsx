@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../hooks/useTranslation';
-import { SIZES, SPACING } from '../theme';
+import { COMPACT_FONT_SCALE, SIZES, SPACING } from '../theme';
 import { AppText } from './AppText';
 import { RepeatButton } from './RepeatButton';
 
@@ -17,11 +17,22 @@ export function StepperRow({ label, valueText, onStep }: StepperRowProps): React
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
-      <AppText variant="label" tone="secondary" style={styles.label}>
+      <AppText
+        variant="label"
+        tone="secondary"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
       <RepeatButton icon="remove" label={t('nudge.decrease', { label })} onPress={() => onStep(-1)} />
-      <AppText aria-live="polite" variant="labelStrong" isCentered style={styles.value}>
+      <AppText
+        aria-live="polite"
+        variant="labelStrong"
+        isCentered
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.value}
+      >
         {valueText}
       </AppText>
       <RepeatButton icon="add" label={t('nudge.increase', { label })} onPress={() => onStep(1)} />

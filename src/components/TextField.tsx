@@ -9,7 +9,7 @@ import {
 } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { useTranslation } from '../hooks/useTranslation';
-import { createThemedStyles, RADII, SIZES, SPACING, TYPOGRAPHY, useColors } from '../theme';
+import { createThemedStyles, MAX_FONT_SCALE, RADII, SIZES, SPACING, TYPOGRAPHY, useColors } from '../theme';
 import { AppText } from './AppText';
 import { FocusedInputContext } from './FormScrollView';
 
@@ -91,6 +91,7 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.placeholderText}
           keyboardAppearance={colors.isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

@@ -29,5 +29,8 @@ export const TYPOGRAPHY = {
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
+/** Caps system text scaling everywhere. */
+export const MAX_FONT_SCALE = 2;
+
 /** Caps system text scaling in bars and other controls that cannot grow or scroll. */
 export const COMPACT_FONT_SCALE = 1.3;

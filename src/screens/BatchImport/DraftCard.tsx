@@ -5,6 +5,7 @@ import { CertificatePreview } from '../../components/ScenePreview';
 import type { RecipientFields } from '../../domain/records';
 import type { BatchDesign } from '../../hooks/useBatchDesign';
 import { useContentWidth } from '../../hooks/useContentWidth';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
 import { getProofValues } from '../../services/proofBatch';
@@ -20,11 +21,12 @@ interface DraftCardProps {
 const THUMBNAIL_WIDTH_FRACTION = 0.37;
 const MAX_THUMBNAIL_HEIGHT = 120;
 
-/** A thumbnail of the first certificate, beside `children`. */
+/** A thumbnail of the first certificate, beside `children` unless large text needs its space. */
 export function DraftCard({ draft: { batch, design }, recipient, children }: DraftCardProps): ReactElement {
   const { database, clock } = useServiceContext();
   const { t } = useTranslation();
   const maxWidth = useContentWidth() * THUMBNAIL_WIDTH_FRACTION;
+  const hasLargeText = useHasLargeText();
   const values = useMemo(() => {
     const fields = recipient ?? {
       name: t('roster.roles.name'),
@@ -37,12 +39,14 @@ export function DraftCard({ draft: { batch, design }, recipient, children }: Dra
   }, [database, clock, batch, recipient, t]);
   return (
     <Card style={styles.card}>
-      <CertificatePreview
-        design={design}
-        values={values}
-        maxWidth={maxWidth}
-        maxHeight={MAX_THUMBNAIL_HEIGHT}
-      />
+      {!hasLargeText && (
+        <CertificatePreview
+          design={design}
+          values={values}
+          maxWidth={maxWidth}
+          maxHeight={MAX_THUMBNAIL_HEIGHT}
+        />
+      )}
       <View style={styles.details}>{children}</View>
     </Card>
   );

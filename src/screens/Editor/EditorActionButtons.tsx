@@ -15,7 +15,7 @@ import { createCustomTemplate } from '../../services/customTemplates';
 import { redactDesign } from '../../services/templateFile/redactDesign';
 import { useEditor, useEditorActions, useEditorState } from './editorContext';
 
-/** In a narrower window, Redo moves to the menu to leave space for the title. */
+/** In a narrower window or with larger text, Redo moves to the menu to leave space for the title. */
 const MIN_REDO_BUTTON_WINDOW_WIDTH = 375;
 
 /** Undo, redo and the menu of the title bar. */
@@ -29,7 +29,8 @@ export function EditorActionButtons({ onDiscard }: { onDiscard: () => void }): R
   const hasChanges = useEditorState((state) => state.hasChanges);
   const { undo, redo } = useEditorActions();
   const [isNamePromptOpen, setIsNamePromptOpen] = useState(false);
-  const hasRedoButton = useWindowDimensions().width >= MIN_REDO_BUTTON_WINDOW_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const hasRedoButton = width / fontScale >= MIN_REDO_BUTTON_WINDOW_WIDTH;
   const { design } = present;
   const values = getActualValues(present, session);
 

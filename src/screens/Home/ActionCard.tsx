@@ -5,6 +5,7 @@ import { useCardStyle } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { PressableSurface } from '../../components/PressableSurface';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { SPACING } from '../../theme';
 
 interface ActionCardProps {
@@ -15,8 +16,13 @@ interface ActionCardProps {
 }
 
 export function ActionCard({ icon, title, subtitle, onPress }: ActionCardProps): ReactElement {
+  const flexBasis = useHasLargeText() ? '100%' : '40%';
   return (
-    <PressableSurface aria-label={title} onPress={onPress} style={[useCardStyle(), styles.card]}>
+    <PressableSurface
+      aria-label={title}
+      onPress={onPress}
+      style={[useCardStyle(), styles.card, { flexBasis }]}
+    >
       <IconTile icon={icon} />
       <View>
         <AppText variant="bodyStrong">{title}</AppText>
@@ -28,4 +34,4 @@ export function ActionCard({ icon, title, subtitle, onPress }: ActionCardProps):
   );
 }
 
-const styles = StyleSheet.create({ card: { flex: 1, gap: SPACING.sm, padding: 14 } });
+const styles = StyleSheet.create({ card: { flexGrow: 1, gap: SPACING.sm, padding: 14 } });

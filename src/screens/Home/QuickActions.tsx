@@ -90,5 +90,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.onAccent,
   },
-  cards: { flexDirection: 'row', gap: SPACING.md },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
 }));

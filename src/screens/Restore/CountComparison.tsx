@@ -36,7 +36,7 @@ export function CountComparison({ preview }: { preview: RestorePreview }): React
       </View>
       {CONTENT_KINDS.map((kind) => (
         <View key={kind} accessible aria-label={describeRow(kind)} style={styles.row}>
-          <AppText variant="label" style={styles.label}>
+          <AppText variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.label}>
             {t(`backup.contents.${kind}`)}
           </AppText>
           <AppText {...cellProps} tone="secondary">

@@ -7,6 +7,7 @@ import { SearchField } from '../../components/SearchField';
 import type { EmptyViewProps } from '../../components/states/EmptyView';
 import type { Orientation } from '../../domain/designOptions';
 import { useContentWidth } from '../../hooks/useContentWidth';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useStackNavigation, type TemplatePurpose } from '../../navigation/routes';
 import type { TemplateFilter } from '../../services/templateListings';
@@ -29,9 +30,9 @@ const FILTERS: TemplateFilter[] = ['all', 'myForms', ...CATEGORY_IDS];
 const MIN_TILE_WIDTHS: Record<Orientation, number> = { landscape: 220, portrait: 160 };
 const TILE_GAP = SPACING.md;
 
-function getColumnCounts(contentWidth: number): Record<Orientation, number> {
+function getColumnCounts(contentWidth: number, hasLargeText: boolean): Record<Orientation, number> {
   const countColumns = (orientation: Orientation): number =>
-    Math.max(2, Math.floor(contentWidth / MIN_TILE_WIDTHS[orientation]));
+    hasLargeText ? 1 : Math.max(2, Math.floor(contentWidth / MIN_TILE_WIDTHS[orientation]));
   return { landscape: countColumns('landscape'), portrait: countColumns('portrait') };
 }
 
@@ -45,13 +46,15 @@ export function TemplateBrowser({
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const contentWidth = useContentWidth(true);
+  const hasLargeText = useHasLargeText();
+  const columnCounts = useMemo(
+    () => getColumnCounts(contentWidth, hasLargeText),
+    [contentWidth, hasLargeText],
+  );
   const sources = useTemplateSources();
   const [query, setQuery] = useState('');
   const { allListings, matchingListings } = useTemplateResults(query, filter);
-  const rows = useMemo(
-    () => arrangeRows(matchingListings, getColumnCounts(contentWidth)),
-    [matchingListings, contentWidth],
-  );
+  const rows = useMemo(() => arrangeRows(matchingListings, columnCounts), [matchingListings, columnCounts]);
   const openTemplate = useCallback(
     (templateId: string) => navigation.navigate('TemplatePreview', { templateId, purpose }),
     [navigation, purpose],
@@ -63,7 +66,7 @@ export function TemplateBrowser({
   }
 
   function renderRow({ item: row }: { item: TemplateRow }): ReactElement {
-    const tileWidth = (contentWidth + TILE_GAP) / getColumnCounts(contentWidth)[row.orientation] - TILE_GAP;
+    const tileWidth = (contentWidth + TILE_GAP) / columnCounts[row.orientation] - TILE_GAP;
     return (
       <View style={styles.row}>
         {row.listings.map((listing) => (

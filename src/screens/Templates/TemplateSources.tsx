@@ -9,7 +9,7 @@ import { useAction } from '../../hooks/useAction';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useStackNavigation } from '../../navigation/routes';
-import { RADII, SIZES, SPACING, TYPOGRAPHY } from '../../theme';
+import { COMPACT_FONT_SCALE, RADII, SIZES, SPACING, TYPOGRAPHY } from '../../theme';
 
 interface TemplateSource {
   icon: IconName;
@@ -35,7 +35,8 @@ export function useTemplateSources(): TemplateSource[] {
 const ICON_SIZE = 20;
 
 function estimateMinSourceWidth(label: string, fontScale: number): number {
-  const labelWidth = estimateLongestWordWidth(label, TYPOGRAPHY.labelStrong.fontSize * fontScale);
+  const fontSize = TYPOGRAPHY.labelStrong.fontSize * Math.min(fontScale, COMPACT_FONT_SCALE);
+  const labelWidth = estimateLongestWordWidth(label, fontSize);
   return SPACING.sm + ICON_SIZE + SPACING.sm + labelWidth + SPACING.sm;
 }
 
@@ -52,7 +53,12 @@ export function TemplateSources({ sources }: { sources: TemplateSource[] }): Rea
           style={[cardStyle, styles.source, { flexBasis: estimateMinSourceWidth(label, fontScale) }]}
         >
           <Icon name={icon} size={ICON_SIZE} tone="accent" />
-          <AppText variant="labelStrong" tone="accent" style={styles.label}>
+          <AppText
+            variant="labelStrong"
+            tone="accent"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.label}
+          >
             {label}
           </AppText>
         </PressableSurface>

@@ -5,15 +5,17 @@ import { PressableSurface } from '../../components/PressableSurface';
 import { TemplateSample } from '../../components/TemplateSample';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { TemplateListing } from '../../services/templateListings';
-import { SPACING } from '../../theme';
+import { COMPACT_FONT_SCALE, SPACING } from '../../theme';
 
 interface TemplateTileProps {
   listing: TemplateListing;
   width: number;
-  /** Shows the name on one line, without the category. */
+  /** Shows the name on one line, without the category. The tile widens for a name that needs it. */
   isCompact?: boolean;
   onOpen: (templateId: string) => void;
 }
+
+const MAX_COMPACT_WIDTH = 180;
 
 export const TemplateTile = memo(function TemplateTile({
   listing,
@@ -24,10 +26,14 @@ export const TemplateTile = memo(function TemplateTile({
   const { t } = useTranslation();
   const label = isCompact ? t('templates.useAgain', { name: listing.name }) : listing.name;
   return (
-    <PressableSurface aria-label={label} onPress={() => onOpen(listing.id)} style={[styles.tile, { width }]}>
+    <PressableSurface
+      aria-label={label}
+      onPress={() => onOpen(listing.id)}
+      style={[styles.tile, isCompact ? { maxWidth: MAX_COMPACT_WIDTH } : { width }]}
+    >
       <TemplateSample listing={listing} maxWidth={width} />
       {isCompact ? (
-        <AppText variant="captionStrong" numberOfLines={1}>
+        <AppText variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {listing.name}
         </AppText>
       ) : (

@@ -41,7 +41,7 @@ export function OptionStrip<Option>({
   getOptionLabel,
 }: OptionStripProps<Option>): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t, direction } = useTranslation();
   const itemWidth = optionWidth + 2 * RING_INSET;
   const visibleCount = Math.ceil(useContentWidth() / itemWidth);
   const [initialIndex] = useState(() =>
@@ -54,6 +54,7 @@ export function OptionStrip<Option>({
       </AppText>
       <FlatList
         horizontal
+        inverted={direction === 'rtl'}
         showsHorizontalScrollIndicator={false}
         data={options}
         keyExtractor={String}
@@ -87,6 +88,7 @@ export function OptionStrip<Option>({
 const useStyles = createThemedStyles((colors) => ({
   strip: { gap: SPACING.xs },
   // FlatList computes offsets from I18nManager.isRTL, which stays false when the app mirrors its views.
+  // So the list keeps this direction, and `inverted` mirrors it.
   list: { direction: 'ltr', marginHorizontal: -SPACING.lg },
   listContent: { paddingHorizontal: SPACING.lg - RING_INSET },
   ring: { padding: RING_INSET / 2, borderWidth: RING_INSET / 2, borderColor: 'transparent' },
