@@ -6,7 +6,7 @@ import type { CertificateDesign } from '../../src/domain/design';
 import { mergeRecipientValues } from '../../src/domain/draftValues';
 import { generateId } from '../../src/domain/ids';
 import type { Batch, Certificate, FieldMap, RecipientFields } from '../../src/domain/records';
-import { issueCertificates } from '../../src/services/issueCertificate';
+import { issueCertificates } from '../../src/services/certificate/issueCertificate';
 
 const FIELD_MAP: FieldMap = {
   columns: [

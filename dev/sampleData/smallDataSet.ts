@@ -6,9 +6,9 @@ import type { Database } from '../../src/db/database';
 import type { Asset } from '../../src/domain/assets';
 import { EMPTY_SLOTS } from '../../src/domain/design';
 import type { CertificateStatus } from '../../src/domain/records';
-import { deleteCertificate } from '../../src/services/deleteCertificate';
-import { markDelivered, markSent, markSkipped } from '../../src/services/deliveryStatus';
-import { issueCertificate } from '../../src/services/issueCertificate';
+import { deleteCertificate } from '../../src/services/certificate/deleteCertificate';
+import { markDelivered, markSent, markSkipped } from '../../src/services/certificate/deliveryStatus';
+import { issueCertificate } from '../../src/services/certificate/issueCertificate';
 import { insertIssuedBatch } from './insertIssuedBatch';
 import {
   buildSampleDesign,

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useAction } from '../hooks/useAction';
 import { useTranslation } from '../hooks/useTranslation';
-import type { Destination } from '../services/deliverFile';
+import type { Destination } from '../services/files/deliverFile';
 import type { ButtonProps } from './Button';
 import { ButtonRow } from './ButtonRow';
 

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { getTemplateSampleValues } from '../catalog';
 import { useToday } from '../hooks/useToday';
-import type { TemplateListing } from '../services/templateListings';
+import type { TemplateListing } from '../services/templates/templateListings';
 import { CertificatePreview } from './ScenePreview';
 
 interface TemplateSampleProps {

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import type { Database } from '../db/database';
-import { getBatchCounts, type BatchCounts } from '../services/batchQueries';
+import { getBatchCounts, type BatchCounts } from '../services/batch/batchQueries';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
 export function useBatchCounts(batchId: string): BatchCounts {

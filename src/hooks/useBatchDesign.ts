@@ -2,7 +2,7 @@ import { useCallback, useMemo } from 'react';
 import type { Database } from '../db/database';
 import type { CertificateDesign } from '../domain/design';
 import type { Batch } from '../domain/records';
-import { findBatch, getDesign } from '../services/batchQueries';
+import { findBatch, getDesign } from '../services/batch/batchQueries';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useServiceContext } from './useServiceContext';
 

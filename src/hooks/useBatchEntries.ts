@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import type { Database } from '../db/database';
 import type { BatchEntry, EntryFilter } from '../domain/batchEntries';
-import { listBatchEntries } from '../services/batchQueries';
+import { listBatchEntries } from '../services/batch/batchQueries';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { usePageLimit } from './usePageLimit';
 

@@ -1,4 +1,4 @@
-import { generateBatch } from '../services/generateBatch';
+import { generateBatch } from '../services/batch/generateBatch';
 import { useLongTask, type LongTask } from './useLongTask';
 import { useProErrorHandler } from './useProErrorHandler';
 import { useServiceContext } from './useServiceContext';

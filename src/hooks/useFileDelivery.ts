@@ -1,6 +1,6 @@
 import { showToast } from '../components/ToastHost';
 import type { OutputFile } from '../platform/shareSheet';
-import { deliverFile, type Destination } from '../services/deliverFile';
+import { deliverFile, type Destination } from '../services/files/deliverFile';
 import { useServiceContext } from './useServiceContext';
 import { useTranslation } from './useTranslation';
 

@@ -3,7 +3,7 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-n
 import type { CertificateDesign, FieldValues } from '../domain/design';
 import type { EditorParams } from '../domain/editorDraft';
 import type { ProFeature } from '../domain/pro';
-import type { TemplateFilter } from '../services/templateListings';
+import type { TemplateFilter } from '../services/templates/templateListings';
 
 /** What the chosen template will make. */
 export type TemplatePurpose = 'certificate' | 'batch';

@@ -1,6 +1,6 @@
 import { yieldToEventLoop } from '../domain/progress';
 import { deleteUnreferencedImages } from './images/imageDirectory';
-import { purgeTemporaryFiles } from './outputFiles';
+import { purgeTemporaryFiles } from './files/outputFiles';
 import type { ServiceContext } from './serviceContext';
 
 type MaintenanceTask = (context: ServiceContext) => unknown;

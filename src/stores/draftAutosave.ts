@@ -1,4 +1,4 @@
-import { discardSessionDraft, saveSessionDraft, type EditorSession } from '../services/editorSession';
+import { discardSessionDraft, saveSessionDraft, type EditorSession } from '../services/editor/editorSession';
 import type { ServiceContext } from '../services/serviceContext';
 import type { EditorStore } from './editorStore';
 

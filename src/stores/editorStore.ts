@@ -7,7 +7,7 @@ import { getFieldText, getMaxTextLength, setFieldText } from '../editing/element
 import { createHistory, recordEdit, redoEdit, undoEdit, type History } from '../editing/history';
 import { insertPlaceholder, type TextSelection } from '../editing/insertPlaceholder';
 import type { Clock } from '../platform/clock';
-import type { EditorSession } from '../services/editorSession';
+import type { EditorSession } from '../services/editor/editorSession';
 
 export const EDITOR_TABS = ['details', 'wording', 'frame', 'seals'] as const;
 export type EditorTab = (typeof EDITOR_TABS)[number];

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { listEditorDrafts } from '../../src/services/editorDrafts';
-import { issueCertificate } from '../../src/services/issueCertificate';
+import { listEditorDrafts } from '../../src/services/editor/editorDrafts';
+import { issueCertificate } from '../../src/services/certificate/issueCertificate';
 import { createTestContext, type TestContext } from '../support/createTestContext';
 import { buildDraft } from '../support/factories';
 import { renderApp } from '../support/renderApp';

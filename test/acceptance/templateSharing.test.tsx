@@ -1,7 +1,7 @@
 import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
 import { listCustomTemplates } from '../../src/db/templateRepository';
 import { layoutCertificate } from '../../src/rendering/layoutCertificate';
-import { createCustomTemplate } from '../../src/services/customTemplates';
+import { createCustomTemplate } from '../../src/services/templates/customTemplates';
 import { createTestContext } from '../support/createTestContext';
 import { buildDesign, buildValues } from '../support/factories';
 import { renderApp } from '../support/renderApp';

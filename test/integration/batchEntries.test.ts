@@ -4,9 +4,9 @@ import {
   listBatchEntryIds,
 } from '../../src/db/batchEntryRepository';
 import type { StatusFilter } from '../../src/domain/batchEntries';
-import { deleteCertificate } from '../../src/services/deleteCertificate';
-import { markDelivered, markSent, markSkipped } from '../../src/services/deliveryStatus';
-import { findQueueItem } from '../../src/services/sendQueue';
+import { deleteCertificate } from '../../src/services/certificate/deleteCertificate';
+import { markDelivered, markSent, markSkipped } from '../../src/services/certificate/deliveryStatus';
+import { findQueueItem } from '../../src/services/batch/sendQueue';
 import { createTestDatabase } from '../support/createTestDatabase';
 import { buildRecipient, insertReadyBatch } from '../support/factories';
 import { TEST_TIME } from '../support/testTime';

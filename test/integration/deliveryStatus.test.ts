@@ -1,7 +1,12 @@
 import { getCertificate } from '../../src/db/certificateRepository';
 import { getLogEntry } from '../../src/db/logEntryRepository';
-import { markDelivered, markSent, markSkipped, undoDelivery } from '../../src/services/deliveryStatus';
-import { issueCertificate } from '../../src/services/issueCertificate';
+import {
+  markDelivered,
+  markSent,
+  markSkipped,
+  undoDelivery,
+} from '../../src/services/certificate/deliveryStatus';
+import { issueCertificate } from '../../src/services/certificate/issueCertificate';
 import { createTestDatabase } from '../support/createTestDatabase';
 import { buildDraft } from '../support/factories';
 import { TEST_TIME } from '../support/testTime';

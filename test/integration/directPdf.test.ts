@@ -2,7 +2,7 @@
 import { readFile } from 'node:fs/promises';
 import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
 import type { CertificateDesign } from '../../src/domain/design';
-import { printBatch } from '../../src/services/exportBatch';
+import { printBatch } from '../../src/services/batchExport/exportBatch';
 import { createTestContext, type TestContext } from '../support/createTestContext';
 import { buildDesign, buildRecipient, insertReadyBatch } from '../support/factories';
 import { buildImageBytes } from '../support/imageBytes';

@@ -6,11 +6,11 @@ import {
   discardDraftBatch,
   getBatchSampleRecipient,
   listBatchPlaceholders,
-} from '../../src/services/draftBatch';
-import { copyBatchRecipients, saveDraftRoster, stageRecipients } from '../../src/services/draftRoster';
-import { generateBatch } from '../../src/services/generateBatch';
-import { pickRosterFile } from '../../src/services/pickRosterFile';
-import { checkProofs, type ProofFlag } from '../../src/services/proofBatch';
+} from '../../src/services/batch/draftBatch';
+import { copyBatchRecipients, saveDraftRoster, stageRecipients } from '../../src/services/batch/draftRoster';
+import { generateBatch } from '../../src/services/batch/generateBatch';
+import { pickRosterFile } from '../../src/services/batch/pickRosterFile';
+import { checkProofs, type ProofFlag } from '../../src/services/batch/proofBatch';
 import { previewSerial } from '../../src/services/serials';
 import { createTestContext, type TestContext } from '../support/createTestContext';
 import { buildDesign, buildRecipient, insertReadyBatch } from '../support/factories';

@@ -2,13 +2,13 @@ import { unzipSync } from 'fflate';
 import type { CertificateDesign } from '../../src/domain/design';
 import { ATTACHMENT_OPTIONS } from '../../src/domain/exportFormats';
 import type { Certificate, RecipientFields } from '../../src/domain/records';
-import { correctCertificate } from '../../src/services/correctCertificate';
+import { correctCertificate } from '../../src/services/certificate/correctCertificate';
 import {
   exportBatch,
   printBatch,
   type BatchExportControl,
   type BatchExportRequest,
-} from '../../src/services/exportBatch';
+} from '../../src/services/batchExport/exportBatch';
 import { readFakePdfPages } from '../fakes/fakePrinter';
 import { createTestContext, type TestContext } from '../support/createTestContext';
 import { buildDesign, buildRecipient, insertReadyBatch } from '../support/factories';

@@ -1,8 +1,8 @@
 import type { Size } from '../../src/domain/geometry';
 import { FULL_IMAGE_CROP, remapMasks, rotateCrop, type ImageCrop } from '../../src/domain/imageCrop';
 import { layoutCertificate } from '../../src/rendering/layoutCertificate';
-import { createFormTemplate, cropFormImage } from '../../src/services/formTemplates';
-import { issueCertificate } from '../../src/services/issueCertificate';
+import { createFormTemplate, cropFormImage } from '../../src/services/templates/formTemplates';
+import { issueCertificate } from '../../src/services/certificate/issueCertificate';
 import { createTestContext } from '../support/createTestContext';
 import { createTestDatabase } from '../support/createTestDatabase';
 import { buildDraft, buildValues } from '../support/factories';

@@ -1,7 +1,7 @@
 import { getBatch, getBatchCounts } from '../../src/db/batchRepository';
 import { findDraftRoster } from '../../src/db/batchRosterRepository';
 import { getSettings, updateSettings } from '../../src/db/settingsRepository';
-import { generateBatch } from '../../src/services/generateBatch';
+import { generateBatch } from '../../src/services/batch/generateBatch';
 import { createTestContext, type TestContext } from '../support/createTestContext';
 import { buildPastedList, insertDraftBatch } from '../support/rosters';
 

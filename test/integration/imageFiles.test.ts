@@ -3,7 +3,7 @@ import { buildDesignImagesQuery, listReferencedImagePaths } from '../../src/db/i
 import { insertRow } from '../../src/db/rows';
 import { ASSET_KINDS } from '../../src/domain/assets';
 import { saveAsset } from '../../src/services/assetLibrary';
-import { createCustomTemplate } from '../../src/services/customTemplates';
+import { createCustomTemplate } from '../../src/services/templates/customTemplates';
 import { importImage } from '../../src/services/images/importImage';
 import { runStartupMaintenance } from '../../src/services/startupMaintenance';
 import { buildDesignWithAsset, buildImageArtwork } from '../support/assetFactories';

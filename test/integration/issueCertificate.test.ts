@@ -3,10 +3,10 @@ import { findCertificate, getCertificate } from '../../src/db/certificateReposit
 import { getDesign } from '../../src/db/designRepository';
 import { getLogEntry } from '../../src/db/logEntryRepository';
 import { getSettings } from '../../src/db/settingsRepository';
-import { correctCertificate } from '../../src/services/correctCertificate';
-import { deleteCertificate } from '../../src/services/deleteCertificate';
-import { markDelivered } from '../../src/services/deliveryStatus';
-import { issueCertificate } from '../../src/services/issueCertificate';
+import { correctCertificate } from '../../src/services/certificate/correctCertificate';
+import { deleteCertificate } from '../../src/services/certificate/deleteCertificate';
+import { markDelivered } from '../../src/services/certificate/deliveryStatus';
+import { issueCertificate } from '../../src/services/certificate/issueCertificate';
 import { createTestContext } from '../support/createTestContext';
 import { createTestDatabase } from '../support/createTestDatabase';
 import { buildDesign, buildDraft, buildDraftValues, insertReadyBatch } from '../support/factories';

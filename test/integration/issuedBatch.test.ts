@@ -4,9 +4,14 @@ import { getCertificate } from '../../src/db/certificateRepository';
 import type { Database } from '../../src/db/database';
 import { getLogEntry } from '../../src/db/logEntryRepository';
 import { ALL_ENTRIES } from '../../src/domain/batchEntries';
-import { markDelivered } from '../../src/services/deliveryStatus';
-import { issueCertificate } from '../../src/services/issueCertificate';
-import { addRecipient, deleteBatch, markManyDelivered, renameBatch } from '../../src/services/issuedBatch';
+import { markDelivered } from '../../src/services/certificate/deliveryStatus';
+import { issueCertificate } from '../../src/services/certificate/issueCertificate';
+import {
+  addRecipient,
+  deleteBatch,
+  markManyDelivered,
+  renameBatch,
+} from '../../src/services/batch/issuedBatch';
 import { createTestContext } from '../support/createTestContext';
 import { buildDesign, buildDraft, buildRecipient, insertReadyBatch } from '../support/factories';
 import { TEST_TIME } from '../support/testTime';

@@ -5,9 +5,9 @@ import { listGeneratedBatches } from '../../src/db/workRepository';
 import { ALL_ENTRIES } from '../../src/domain/batchEntries';
 import { EMPTY_SLOTS } from '../../src/domain/design';
 import type { Settings } from '../../src/domain/settings';
-import { getBatchSampleRecipient } from '../../src/services/draftBatch';
-import { generateBatch } from '../../src/services/generateBatch';
-import { createNextBatch } from '../../src/services/nextBatch';
+import { getBatchSampleRecipient } from '../../src/services/batch/draftBatch';
+import { generateBatch } from '../../src/services/batch/generateBatch';
+import { createNextBatch } from '../../src/services/batch/nextBatch';
 import { createTestContext } from '../support/createTestContext';
 import { buildDesign, insertReadyBatch } from '../support/factories';
 

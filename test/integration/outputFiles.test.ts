@@ -1,8 +1,12 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { joinUri } from '../../src/platform/fileUris';
 import type { OutputFile } from '../../src/platform/shareSheet';
-import { deliverFile } from '../../src/services/deliverFile';
-import { createOutputFile, purgeTemporaryFiles, runInScratchDirectory } from '../../src/services/outputFiles';
+import { deliverFile } from '../../src/services/files/deliverFile';
+import {
+  createOutputFile,
+  purgeTemporaryFiles,
+  runInScratchDirectory,
+} from '../../src/services/files/outputFiles';
 import { runStartupMaintenance } from '../../src/services/startupMaintenance';
 import { createTestContext, type TestContext } from '../support/createTestContext';
 import { TEST_TIME } from '../support/testTime';

@@ -1,10 +1,10 @@
 import { getCertificate } from '../../src/db/certificateRepository';
 import type { CertificateDesign } from '../../src/domain/design';
 import { ATTACHMENT_OPTIONS } from '../../src/domain/exportFormats';
-import { markDelivered } from '../../src/services/deliveryStatus';
-import { printCertificate } from '../../src/services/exportCertificate';
-import { issueCertificate } from '../../src/services/issueCertificate';
-import { shareCertificate, textCertificate } from '../../src/services/sendCertificate';
+import { markDelivered } from '../../src/services/certificate/deliveryStatus';
+import { printCertificate } from '../../src/services/certificate/exportCertificate';
+import { issueCertificate } from '../../src/services/certificate/issueCertificate';
+import { shareCertificate, textCertificate } from '../../src/services/certificate/sendCertificate';
 import { readFakePdfPages } from '../fakes/fakePrinter';
 import { createTestContext, type TestContext } from '../support/createTestContext';
 import { buildDesign, buildDraft, insertReadyBatch } from '../support/factories';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { BUILT_IN_TEMPLATES, createTemplateDesign, findBuiltInTemplate } from '../../src/catalog';
-import { issueCertificate } from '../../src/services/issueCertificate';
+import { issueCertificate } from '../../src/services/certificate/issueCertificate';
 import { buildImageArtwork, buildSeal } from '../support/assetFactories';
 import { createTestContext } from '../support/createTestContext';
 import { buildDesign, buildDraft, buildValues } from '../support/factories';

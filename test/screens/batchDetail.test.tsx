@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { updateBatch } from '../../src/db/batchRepository';
 import { insertRecipient } from '../../src/db/recipientRepository';
-import { issueCertificate } from '../../src/services/issueCertificate';
+import { issueCertificate } from '../../src/services/certificate/issueCertificate';
 import { createTestContext } from '../support/createTestContext';
 import { buildDraft, buildRecipient } from '../support/factories';
 import { renderApp } from '../support/renderApp';

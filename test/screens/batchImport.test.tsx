@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { findBatch } from '../../src/db/batchRepository';
 import { updateSettings } from '../../src/db/settingsRepository';
-import { getBatchSampleRecipient } from '../../src/services/draftBatch';
+import { getBatchSampleRecipient } from '../../src/services/batch/draftBatch';
 import { createTestContext, type TestContext } from '../support/createTestContext';
 import { renderApp } from '../support/renderApp';
 import { buildPastedList, insertDraftBatch, readRosterFixture } from '../support/rosters';

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { findCertificate } from '../../src/db/certificateRepository';
-import { issueCertificate } from '../../src/services/issueCertificate';
+import { issueCertificate } from '../../src/services/certificate/issueCertificate';
 import { createTestContext, type TestContext } from '../support/createTestContext';
 import { buildDraft } from '../support/factories';
 import { renderApp } from '../support/renderApp';

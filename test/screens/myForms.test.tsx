@@ -1,5 +1,5 @@
 import { listCustomTemplates } from '../../src/db/templateRepository';
-import { createCustomTemplate } from '../../src/services/customTemplates';
+import { createCustomTemplate } from '../../src/services/templates/customTemplates';
 import { createTestContext } from '../support/createTestContext';
 import { buildDesign } from '../support/factories';
 import { renderApp } from '../support/renderApp';

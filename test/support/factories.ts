@@ -13,7 +13,7 @@ import {
 } from '../../src/domain/design';
 import { FRAME_ID } from '../../src/domain/designOptions';
 import type { BatchValues, RecipientFields } from '../../src/domain/records';
-import type { CertificateDraft } from '../../src/services/issueCertificate';
+import type { CertificateDraft } from '../../src/services/certificate/issueCertificate';
 import { TEST_TIME } from './testTime';
 
 const TEMPLATE_ID = 'test-template';

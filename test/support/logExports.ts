@@ -2,7 +2,7 @@ import { read, utils, type WorkSheet } from 'xlsx';
 import { ALL_LOG_ENTRIES } from '../../src/db/logQueryRepository';
 import type { LogEntry } from '../../src/domain/records';
 import { createTranslator } from '../../src/i18n/translator';
-import { exportLog, type LogExportRequest, type LogFormat } from '../../src/services/exportLog';
+import { exportLog, type LogExportRequest, type LogFormat } from '../../src/services/logExport/exportLog';
 import { readFakePdfPages } from '../fakes/fakePrinter';
 import { createTestContext, type TestContext } from './createTestContext';
 import { insertLogEntries } from './logEntries';

@@ -14,8 +14,8 @@ import {
   type RosterValidation,
   type TableOptions,
 } from '../../src/roster';
-import { createDraftBatch, type BatchDraft } from '../../src/services/draftBatch';
-import { findInheritedFieldMap, saveDraftRoster } from '../../src/services/draftRoster';
+import { createDraftBatch, type BatchDraft } from '../../src/services/batch/draftBatch';
+import { findInheritedFieldMap, saveDraftRoster } from '../../src/services/batch/draftRoster';
 import { buildDesign } from './factories';
 import { TEST_TIME } from './testTime';
 

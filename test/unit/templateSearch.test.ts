@@ -1,6 +1,6 @@
 import { arrangeRows } from '../../src/screens/Templates/arrangeRows';
-import { listBuiltInListings } from '../../src/services/templateListings';
-import { createTemplateSearch } from '../../src/services/templateSearch';
+import { listBuiltInListings } from '../../src/services/templates/templateListings';
+import { createTemplateSearch } from '../../src/services/templates/templateSearch';
 
 const listings = listBuiltInListings('en', 'a4');
 const searchTemplates = createTemplateSearch(listings, (category) => category);

@@ -1,7 +1,7 @@
 import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import type { Database } from '../../db/database';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
-import { findBatch } from '../../services/batchQueries';
+import { findBatch } from '../../services/batch/batchQueries';
 import { getBatchSummary, type BatchSummary } from '../../services/recentWork';
 import { CertificatePreview } from '../ScenePreview';
 

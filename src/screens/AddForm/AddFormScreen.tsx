@@ -8,7 +8,7 @@ import { useServiceContext } from '../../hooks/useServiceContext';
 import { useDefaultPaper } from '../../hooks/useSettings';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useStackNavigation } from '../../navigation/routes';
-import { createFormTemplate, cropFormImage } from '../../services/formTemplates';
+import { createFormTemplate, cropFormImage } from '../../services/templates/formTemplates';
 import { CropStep } from './CropStep';
 import { MaskStep } from './MaskStep';
 import { SourceStep } from './SourceStep';

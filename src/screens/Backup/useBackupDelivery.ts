@@ -5,7 +5,7 @@ import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
 import { recordBackup } from '../../services/backup/backupStatus';
 import type { BackupFile } from '../../services/backup/createBackup';
-import { deliverFile, type Destination } from '../../services/deliverFile';
+import { deliverFile, type Destination } from '../../services/files/deliverFile';
 
 interface BackupDelivery {
   isSaved: boolean;

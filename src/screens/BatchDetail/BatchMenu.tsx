@@ -9,7 +9,7 @@ import { useLongTask } from '../../hooks/useLongTask';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useStackNavigation } from '../../navigation/routes';
-import { deleteBatch, renameBatch } from '../../services/issuedBatch';
+import { deleteBatch, renameBatch } from '../../services/batch/issuedBatch';
 import { BulkProgressSheet } from './BulkProgressSheet';
 
 interface BatchMenuProps {

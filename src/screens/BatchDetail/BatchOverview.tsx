@@ -4,7 +4,7 @@ import { Notice } from '../../components/Notice';
 import type { Batch } from '../../domain/records';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useStackNavigation } from '../../navigation/routes';
-import type { BatchCounts } from '../../services/batchQueries';
+import type { BatchCounts } from '../../services/batch/batchQueries';
 import { NextBatchSheet } from '../NextBatch/NextBatchSheet';
 import { useNextBatchSheet } from '../NextBatch/useNextBatchSheet';
 import { ProgressCard } from './ProgressCard';

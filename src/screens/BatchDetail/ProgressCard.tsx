@@ -7,7 +7,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import type { Batch } from '../../domain/records';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { useTranslation } from '../../hooks/useTranslation';
-import type { BatchCounts } from '../../services/batchQueries';
+import type { BatchCounts } from '../../services/batch/batchQueries';
 import { COMPACT_FONT_SCALE, SPACING } from '../../theme';
 
 const THUMBNAIL_WIDTH_FRACTION = 0.4;

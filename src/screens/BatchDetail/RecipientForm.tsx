@@ -10,7 +10,7 @@ import type { Batch, Certificate } from '../../domain/records';
 import { useAction } from '../../hooks/useAction';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
-import { addRecipient, getNewRecipientTexts } from '../../services/issuedBatch';
+import { addRecipient, getNewRecipientTexts } from '../../services/batch/issuedBatch';
 import { previewSerial } from '../../services/serials';
 
 interface RecipientFormProps {

@@ -4,7 +4,7 @@ import { useConfirmation } from '../../components/sheets/useConfirmation';
 import { useLongTask } from '../../hooks/useLongTask';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
-import { markManyDelivered } from '../../services/issuedBatch';
+import { markManyDelivered } from '../../services/batch/issuedBatch';
 import { BulkProgressSheet } from './BulkProgressSheet';
 import { BatchExportSheet } from './export/BatchExportSheet';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Chip, ChipScroller } from '../../components/Chip';
 import type { StatusFilter } from '../../domain/batchEntries';
 import { useTranslation } from '../../hooks/useTranslation';
-import type { BatchCounts } from '../../services/batchQueries';
+import type { BatchCounts } from '../../services/batch/batchQueries';
 
 interface StatusChipsProps {
   counts: BatchCounts;

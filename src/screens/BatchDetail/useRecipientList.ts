@@ -4,7 +4,7 @@ import type { BatchEntry, EntryFilter, StatusFilter } from '../../domain/batchEn
 import { useBackButton } from '../../hooks/useBackButton';
 import { useBatchEntries } from '../../hooks/useBatchEntries';
 import { useServiceContext } from '../../hooks/useServiceContext';
-import { listBatchEntryIds } from '../../services/batchQueries';
+import { listBatchEntryIds } from '../../services/batch/batchQueries';
 
 /** Searching and selecting replace the overview by a search field, which gives the rows the whole screen. */
 type ListMode = 'overview' | 'search' | 'selection';

@@ -5,7 +5,7 @@ import type { Batch } from '../../domain/records';
 import { normalizeLine } from '../../domain/text';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
-import { renameDraftBatch } from '../../services/draftBatch';
+import { renameDraftBatch } from '../../services/batch/draftBatch';
 
 /** Saves the name as it is typed. While the field is empty, the batch has the name that it came with. */
 export function BatchNameField({ batch }: { batch: Batch }): ReactElement {

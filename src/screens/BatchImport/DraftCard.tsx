@@ -8,7 +8,7 @@ import { useContentWidth } from '../../hooks/useContentWidth';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
-import { getProofValues } from '../../services/proofBatch';
+import { getProofValues } from '../../services/batch/proofBatch';
 import { SPACING } from '../../theme';
 
 interface DraftCardProps {

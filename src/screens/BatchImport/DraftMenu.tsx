@@ -6,7 +6,7 @@ import { useAction } from '../../hooks/useAction';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useStackNavigation } from '../../navigation/routes';
-import { discardDraftBatch } from '../../services/draftBatch';
+import { discardDraftBatch } from '../../services/batch/draftBatch';
 
 /** `stepItems` come before the actions that every step has. */
 export function DraftMenu({ batch, stepItems = [] }: { batch: Batch; stepItems?: MenuItem[] }): ReactElement {

@@ -3,7 +3,7 @@ import { useConfirmation } from '../../components/sheets/useConfirmation';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
 import { createDraftRoster, type DraftRoster, type LoadedRoster, type TableOptions } from '../../roster';
-import { findDraftRoster, findInheritedFieldMap, saveDraftRoster } from '../../services/draftRoster';
+import { findDraftRoster, findInheritedFieldMap, saveDraftRoster } from '../../services/batch/draftRoster';
 
 export interface RosterEditor {
   roster: DraftRoster | null;

@@ -4,7 +4,7 @@ import { yieldToEventLoop } from '../../domain/progress';
 import { useAction } from '../../hooks/useAction';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { readRosterContent, type LoadedRoster, type RosterFile, type RosterSource } from '../../roster';
-import { pickRosterFile } from '../../services/pickRosterFile';
+import { pickRosterFile } from '../../services/batch/pickRosterFile';
 
 interface LoadFailure {
   error: unknown;

@@ -11,7 +11,7 @@ import { useDisclaimer } from '../../hooks/useDisclaimer';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/routes';
-import { isBatchGenerated } from '../../services/batchQueries';
+import { isBatchGenerated } from '../../services/batch/batchQueries';
 import { ProofContent } from './ProofContent';
 import { useProofCheck } from './useProofCheck';
 

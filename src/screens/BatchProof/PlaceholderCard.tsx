@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { Chip, ChipGroup } from '../../components/Chip';
 import type { CertificateDesign } from '../../domain/design';
 import { useTranslation } from '../../hooks/useTranslation';
-import { listPrintedPlaceholders } from '../../services/proofBatch';
+import { listPrintedPlaceholders } from '../../services/batch/proofBatch';
 import { SPACING } from '../../theme';
 
 interface PlaceholderCardProps {

@@ -7,7 +7,7 @@ import type { BatchDesign } from '../../hooks/useBatchDesign';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useStackNavigation } from '../../navigation/routes';
-import { findProofPage, isRowProblem } from '../../services/proofBatch';
+import { findProofPage, isRowProblem } from '../../services/batch/proofBatch';
 import { previewSerial } from '../../services/serials';
 import { describeProblem } from './describeProblem';
 import { PlaceholderCard } from './PlaceholderCard';

@@ -2,8 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { getPercent, isCancellation, type Progress } from '../../domain/progress';
 import { useServiceContext } from '../../hooks/useServiceContext';
-import { stageRecipients } from '../../services/draftRoster';
-import { checkProofs, type ProofFlag } from '../../services/proofBatch';
+import { stageRecipients } from '../../services/batch/draftRoster';
+import { checkProofs, type ProofFlag } from '../../services/batch/proofBatch';
 
 export interface ProofReport extends Progress {
   flags: ProofFlag[];

@@ -11,7 +11,7 @@ import { useBatchDesign } from '../../hooks/useBatchDesign';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/routes';
-import { listBatchEntries } from '../../services/batchQueries';
+import { listBatchEntries } from '../../services/batch/batchQueries';
 import { CeremonyBackground } from './CeremonyBackground';
 import { CeremonyFooter, CeremonyHeader } from './CeremonyBars';
 import { JumpList } from './JumpList';

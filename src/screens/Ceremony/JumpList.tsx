@@ -8,7 +8,7 @@ import { EmptyView } from '../../components/states/EmptyView';
 import type { BatchEntry } from '../../domain/batchEntries';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
-import { listBatchEntryIds } from '../../services/batchQueries';
+import { listBatchEntryIds } from '../../services/batch/batchQueries';
 
 interface JumpListProps {
   batchId: string;

@@ -7,7 +7,7 @@ import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useTranslation } from '../../hooks/useTranslation';
 import { layoutCeremonyName } from '../../rendering/layoutCeremonyName';
 import { TextLineView } from '../../rendering/view/TextLineView';
-import { readAwardTitle } from '../../services/certificateDetail';
+import { readAwardTitle } from '../../services/certificate/certificateDetail';
 import { CEREMONY_COLORS, SPACING } from '../../theme';
 
 export function NameDisplay({ entry }: { entry: BatchEntry }): ReactElement {

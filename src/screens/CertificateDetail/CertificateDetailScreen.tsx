@@ -4,7 +4,7 @@ import type { Database } from '../../db/database';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/routes';
-import { findCertificateDetail } from '../../services/certificateDetail';
+import { findCertificateDetail } from '../../services/certificate/certificateDetail';
 import { CertificateDetailContent } from './CertificateDetailContent';
 
 export function CertificateDetailScreen({ route }: ScreenProps<'CertificateDetail'>): ReactElement {

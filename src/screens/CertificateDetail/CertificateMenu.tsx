@@ -9,7 +9,7 @@ import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useStackNavigation } from '../../navigation/routes';
 import { getGenericDocTitle } from '../../rendering/fieldTexts';
-import { deleteCertificate } from '../../services/deleteCertificate';
+import { deleteCertificate } from '../../services/certificate/deleteCertificate';
 
 interface CertificateMenuProps {
   certificate: Certificate;

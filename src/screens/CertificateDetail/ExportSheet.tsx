@@ -13,9 +13,9 @@ import { useFileDelivery } from '../../hooks/useFileDelivery';
 import { useLongTask } from '../../hooks/useLongTask';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
-import type { Destination } from '../../services/deliverFile';
-import { exportCertificate } from '../../services/exportCertificate';
-import { shareCertificate } from '../../services/sendCertificate';
+import type { Destination } from '../../services/files/deliverFile';
+import { exportCertificate } from '../../services/certificate/exportCertificate';
+import { shareCertificate } from '../../services/certificate/sendCertificate';
 
 interface ExportSheetProps {
   certificate: Certificate;

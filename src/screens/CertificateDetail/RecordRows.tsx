@@ -9,7 +9,7 @@ import { useAction } from '../../hooks/useAction';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useStackNavigation } from '../../navigation/routes';
-import { markDelivered, undoDelivery } from '../../services/deliveryStatus';
+import { markDelivered, undoDelivery } from '../../services/certificate/deliveryStatus';
 import { SPACING } from '../../theme';
 
 function DeliveryValue({ certificate }: { certificate: Certificate }): ReactElement {

@@ -9,8 +9,8 @@ import type { Certificate } from '../../domain/records';
 import { useLongTask } from '../../hooks/useLongTask';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
-import { changeCertificatePhone } from '../../services/correctCertificate';
-import { textCertificate } from '../../services/sendCertificate';
+import { changeCertificatePhone } from '../../services/certificate/correctCertificate';
+import { textCertificate } from '../../services/certificate/sendCertificate';
 
 interface TextMessageFormProps {
   certificate: Certificate;

@@ -11,7 +11,7 @@ import { getActualValues } from '../../editing/preview';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useStackNavigation } from '../../navigation/routes';
-import { createCustomTemplate } from '../../services/customTemplates';
+import { createCustomTemplate } from '../../services/templates/customTemplates';
 import { redactDesign } from '../../services/templateFile/redactDesign';
 import { useEditor, useEditorActions, useEditorState } from './editorContext';
 

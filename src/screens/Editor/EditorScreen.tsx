@@ -6,7 +6,7 @@ import { useDefaultPaper } from '../../hooks/useSettings';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Clock } from '../../platform/clock';
-import { openEditorSession, type EditorSession } from '../../services/editorSession';
+import { openEditorSession, type EditorSession } from '../../services/editor/editorSession';
 import { createEditorStore } from '../../stores/editorStore';
 import { EditorContext, PreviewContext, useDesign, type Editor } from './editorContext';
 import { EditorWorkspace } from './EditorWorkspace';

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import type { CertificateDesign } from '../../domain/design';
 import type { EditorPreview } from '../../editing/preview';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
-import type { EditorSession } from '../../services/editorSession';
+import type { EditorSession } from '../../services/editor/editorSession';
 import type { EditorActions, EditorState, EditorStore } from '../../stores/editorStore';
 
 export interface Editor {

@@ -11,7 +11,7 @@ import { useSettings } from '../../hooks/useSettings';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { TranslationKey } from '../../i18n/translator';
 import { useStackNavigation, type TemplatePurpose } from '../../navigation/routes';
-import { listEditorDrafts } from '../../services/editorDrafts';
+import { listEditorDrafts } from '../../services/editor/editorDrafts';
 import { listRecentWork, type WorkSummary } from '../../services/recentWork';
 import { QuickActions } from './QuickActions';
 import { WelcomeView } from './WelcomeView';

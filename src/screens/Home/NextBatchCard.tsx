@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useConfirmation } from '../../components/sheets/useConfirmation';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useTranslation } from '../../hooks/useTranslation';
-import { listGeneratedBatches } from '../../services/batchQueries';
+import { listGeneratedBatches } from '../../services/batch/batchQueries';
 import { NextBatchSheet } from '../NextBatch/NextBatchSheet';
 import { useNextBatchSheet } from '../NextBatch/useNextBatchSheet';
 import { ActionCard } from './ActionCard';

@@ -3,7 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { findBuiltInTemplate } from '../../catalog';
 import { TemplateSample } from '../../components/TemplateSample';
 import { useTranslation } from '../../hooks/useTranslation';
-import { toBuiltInListing } from '../../services/templateListings';
+import { toBuiltInListing } from '../../services/templates/templateListings';
 
 interface ShowcaseCertificateProps {
   templateId: string;

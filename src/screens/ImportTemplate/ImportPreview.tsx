@@ -13,7 +13,7 @@ import { useAction } from '../../hooks/useAction';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useStackNavigation } from '../../navigation/routes';
-import { createCustomTemplate } from '../../services/customTemplates';
+import { createCustomTemplate } from '../../services/templates/customTemplates';
 import { findTemplateByImportHash, type OpenedTemplate } from '../../services/templateFile/openTemplateFile';
 
 export function ImportPreview({ template }: { template: OpenedTemplate }): ReactElement {

@@ -14,15 +14,15 @@ import { useServiceContext } from '../../hooks/useServiceContext';
 import { useDefaultPaper } from '../../hooks/useSettings';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useStackNavigation } from '../../navigation/routes';
-import type { Destination } from '../../services/deliverFile';
+import type { Destination } from '../../services/files/deliverFile';
 import {
   describeLogScope,
   exportLog,
   LOG_FORMATS,
   planLogExport,
   type LogFormat,
-} from '../../services/exportLog';
-import type { LogFilter } from '../../services/logListing';
+} from '../../services/logExport/exportLog';
+import type { LogFilter } from '../../services/log/logListing';
 
 interface LogExportSheetProps {
   filter: LogFilter;

@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { PressableSurface } from '../../components/PressableSurface';
 import { GroupedRow } from '../../components/RowGroup';
 import type { LogEntry } from '../../domain/records';
-import type { LogListItem } from '../../services/logListing';
+import type { LogListItem } from '../../services/log/logListing';
 import { SIZES } from '../../theme';
 import { ColumnEntry, ColumnHeaders } from './ColumnEntry';
 import { CompactEntry } from './CompactEntry';

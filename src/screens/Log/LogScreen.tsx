@@ -9,7 +9,7 @@ import type { LogEntry } from '../../domain/records';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useStackNavigation } from '../../navigation/routes';
-import { hasLogEntries, type LogFilter, type LogListItem } from '../../services/logListing';
+import { hasLogEntries, type LogFilter, type LogListItem } from '../../services/log/logListing';
 import { LogExportSheet } from './LogExportSheet';
 import { LogRow } from './LogRow';
 import { PeriodChips } from './PeriodChips';

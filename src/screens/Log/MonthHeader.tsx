@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { useTranslation } from '../../hooks/useTranslation';
-import type { LogCounts } from '../../services/logListing';
+import type { LogCounts } from '../../services/log/logListing';
 import { SPACING } from '../../theme';
 
 interface MonthHeaderProps {

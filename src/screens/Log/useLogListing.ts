@@ -4,7 +4,7 @@ import { getPresetRange, type DateRange } from '../../domain/dateRange';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { usePageLimit } from '../../hooks/usePageLimit';
 import { useToday } from '../../hooks/useToday';
-import { findLogListing, LOG_PAGE_SIZE, type LogListing } from '../../services/logListing';
+import { findLogListing, LOG_PAGE_SIZE, type LogListing } from '../../services/log/logListing';
 
 export type LogPeriod = 'all' | 'thisMonth' | 'thisYear' | DateRange;
 

@@ -8,7 +8,7 @@ import { MAX_LINE_LENGTH } from '../../domain/limits';
 import { suggestNextBatchTitle } from '../../domain/nextBatchTitle';
 import { useBatchCounts } from '../../hooks/useBatchCounts';
 import { useTranslation } from '../../hooks/useTranslation';
-import type { BatchListing } from '../../services/batchQueries';
+import type { BatchListing } from '../../services/batch/batchQueries';
 import { SourceRow } from './SourceRow';
 
 interface NextBatchFormProps {

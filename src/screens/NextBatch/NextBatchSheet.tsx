@@ -11,13 +11,13 @@ import { useProStatus } from '../../hooks/useProStatus';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useStackNavigation } from '../../navigation/routes';
-import type { BatchListing } from '../../services/batchQueries';
-import type { NextBatchRequest } from '../../services/nextBatch';
+import type { BatchListing } from '../../services/batch/batchQueries';
+import type { NextBatchRequest } from '../../services/batch/nextBatch';
 import { COMPACT_FONT_SCALE } from '../../theme';
 import { NextBatchForm } from './NextBatchForm';
 import { SourceSheet } from './SourceSheet';
 
-type NextBatchService = typeof import('../../services/nextBatch');
+type NextBatchService = typeof import('../../services/batch/nextBatch');
 
 interface NextBatchSheetProps {
   /** At least one batch. The first is the default. */
@@ -41,7 +41,7 @@ export function NextBatchSheet({ sources, onClose }: NextBatchSheetProps): React
   const creation = useAction(async (request: NextBatchRequest) => {
     await yieldToEventLoop();
     // Home imports this sheet, and the service imports the roster readers, which start-up does not need.
-    const { createNextBatch } = require('../../services/nextBatch') as NextBatchService;
+    const { createNextBatch } = require('../../services/batch/nextBatch') as NextBatchService;
     const draft = createNextBatch(database, request, clock.getTime());
     onClose();
     navigation.navigate('BatchImport', { batchId: draft.id });

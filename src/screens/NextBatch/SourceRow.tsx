@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { BatchThumbnail } from '../../components/batch/BatchThumbnail';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { useTranslation } from '../../hooks/useTranslation';
-import type { BatchListing } from '../../services/batchQueries';
+import type { BatchListing } from '../../services/batch/batchQueries';
 
 interface SourceRowProps extends Pick<ListRowProps, 'accessory' | 'onPress'> {
   source: BatchListing;

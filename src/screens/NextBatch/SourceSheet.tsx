@@ -3,7 +3,7 @@ import { FlatList } from 'react-native';
 import { GroupedRow } from '../../components/RowGroup';
 import { Sheet } from '../../components/sheets/Sheet';
 import { useTranslation } from '../../hooks/useTranslation';
-import type { BatchListing } from '../../services/batchQueries';
+import type { BatchListing } from '../../services/batch/batchQueries';
 import { SourceRow } from './SourceRow';
 
 interface SourceSheetProps {

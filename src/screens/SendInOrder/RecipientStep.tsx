@@ -10,7 +10,7 @@ import { formatPhone } from '../../domain/phone';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { useTranslation } from '../../hooks/useTranslation';
 import { layoutCertificate } from '../../rendering/layoutCertificate';
-import type { QueueItem } from '../../services/sendQueue';
+import type { QueueItem } from '../../services/batch/sendQueue';
 import { SPACING } from '../../theme';
 import { MessageCard } from './MessageCard';
 import type { Channel, Sender } from './useSender';

@@ -9,7 +9,7 @@ import { UNDELIVERED_ENTRIES } from '../../domain/batchEntries';
 import { useBatchEntries } from '../../hooks/useBatchEntries';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useStackNavigation } from '../../navigation/routes';
-import type { BatchCounts } from '../../services/batchQueries';
+import type { BatchCounts } from '../../services/batch/batchQueries';
 import type { SendQueue } from './useSendQueue';
 
 interface SendSummaryProps extends Pick<TitleBarProps, 'overline' | 'actions'> {

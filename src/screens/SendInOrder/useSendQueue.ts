@@ -4,8 +4,8 @@ import { useAction } from '../../hooks/useAction';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTapCooldown } from '../../hooks/useTapCooldown';
-import { markDelivered, markSkipped, undoDelivery } from '../../services/deliveryStatus';
-import { findQueueItem, type QueueItem } from '../../services/sendQueue';
+import { markDelivered, markSkipped, undoDelivery } from '../../services/certificate/deliveryStatus';
+import { findQueueItem, type QueueItem } from '../../services/batch/sendQueue';
 
 /** Longer than the interval of a double tap, and shorter than reading a name. */
 const COOLDOWN_MS = 500;

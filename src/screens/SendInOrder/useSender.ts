@@ -6,7 +6,7 @@ import { useCanText } from '../../hooks/useCanText';
 import { useLongTask } from '../../hooks/useLongTask';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
-import { shareCertificate, textCertificate } from '../../services/sendCertificate';
+import { shareCertificate, textCertificate } from '../../services/certificate/sendCertificate';
 
 export const NAME_PLACEHOLDER = '{name}';
 

@@ -16,7 +16,7 @@ import { useFileDelivery } from '../../hooks/useFileDelivery';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/routes';
-import type { Destination } from '../../services/deliverFile';
+import type { Destination } from '../../services/files/deliverFile';
 import { openTemplateText } from '../../services/templateFile/openTemplateFile';
 import { redactDesign } from '../../services/templateFile/redactDesign';
 import { buildSharedDesign, writeTemplateFile } from '../../services/templateFile/shareTemplate';

@@ -14,8 +14,8 @@ import {
   createCustomTemplate,
   deleteCustomTemplate,
   renameCustomTemplate,
-} from '../../services/customTemplates';
-import type { TemplateListing } from '../../services/templateListings';
+} from '../../services/templates/customTemplates';
+import type { TemplateListing } from '../../services/templates/templateListings';
 
 /** Edit, rename, duplicate and delete, for a template in My forms. */
 export function CustomTemplateActions({ listing }: { listing: TemplateListing }): ReactElement {

@@ -18,7 +18,7 @@ import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useStackNavigation, type ScreenProps, type TemplatePurpose } from '../../navigation/routes';
 import { layoutCertificate } from '../../rendering/layoutCertificate';
-import { findTemplateListing, type TemplateListing } from '../../services/templateListings';
+import { findTemplateListing, type TemplateListing } from '../../services/templates/templateListings';
 import { SPACING } from '../../theme';
 import { CustomTemplateActions } from './CustomTemplateActions';
 

@@ -4,7 +4,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { getPageSize } from '../../domain/geometry';
 import { useSettings } from '../../hooks/useSettings';
 import { useTranslation } from '../../hooks/useTranslation';
-import type { TemplateListing } from '../../services/templateListings';
+import type { TemplateListing } from '../../services/templates/templateListings';
 import { SIZES, SPACING } from '../../theme';
 import { TemplateTile } from './TemplateTile';
 

@@ -10,7 +10,7 @@ import { useContentWidth } from '../../hooks/useContentWidth';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useStackNavigation, type TemplatePurpose } from '../../navigation/routes';
-import type { TemplateFilter } from '../../services/templateListings';
+import type { TemplateFilter } from '../../services/templates/templateListings';
 import { SPACING } from '../../theme';
 import { arrangeRows, type TemplateRow } from './arrangeRows';
 import { RecentTemplates } from './RecentTemplates';

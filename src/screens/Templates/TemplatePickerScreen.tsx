@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/routes';
-import type { TemplateFilter } from '../../services/templateListings';
+import type { TemplateFilter } from '../../services/templates/templateListings';
 import { TemplateBrowser } from './TemplateBrowser';
 
 export function TemplatePickerScreen({ route }: ScreenProps<'TemplatePicker'>): ReactElement {

@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { PressableSurface } from '../../components/PressableSurface';
 import { TemplateSample } from '../../components/TemplateSample';
 import { useTranslation } from '../../hooks/useTranslation';
-import type { TemplateListing } from '../../services/templateListings';
+import type { TemplateListing } from '../../services/templates/templateListings';
 import { COMPACT_FONT_SCALE, SPACING } from '../../theme';
 
 interface TemplateTileProps {

@@ -1,5 +1,5 @@
 import type { Orientation } from '../../domain/designOptions';
-import type { TemplateListing } from '../../services/templateListings';
+import type { TemplateListing } from '../../services/templates/templateListings';
 
 export interface TemplateRow {
   orientation: Orientation;

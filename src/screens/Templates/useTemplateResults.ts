@@ -7,8 +7,8 @@ import {
   listCustomListings,
   type TemplateFilter,
   type TemplateListing,
-} from '../../services/templateListings';
-import { createTemplateSearch } from '../../services/templateSearch';
+} from '../../services/templates/templateListings';
+import { createTemplateSearch } from '../../services/templates/templateSearch';
 
 interface TemplateResults {
   allListings: TemplateListing[];

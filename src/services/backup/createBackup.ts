@@ -7,7 +7,7 @@ import type { FileStore } from '../../platform/fileStore';
 import { joinUri } from '../../platform/fileUris';
 import type { OutputFile } from '../../platform/shareSheet';
 import type { ZipEntry } from '../../platform/zipArchiver';
-import { createOutputFile, runInScratchDirectory } from '../outputFiles';
+import { createOutputFile, runInScratchDirectory } from '../files/outputFiles';
 import type { ServiceContext } from '../serviceContext';
 import { openContainer, writeContainer } from './container';
 import { assertBackupSpace, sumSizes } from './fileAccess';

@@ -6,7 +6,7 @@ import { createStageControl, throwIfCancelled, type TaskControl } from '../../do
 import type { PickedDocument } from '../../platform/documentPicker';
 import type { FileStore } from '../../platform/fileStore';
 import { joinUri } from '../../platform/fileUris';
-import { runInScratchDirectory } from '../outputFiles';
+import { runInScratchDirectory } from '../files/outputFiles';
 import type { ServiceContext } from '../serviceContext';
 import { createChecksumCodec, type ChunkCodec } from './chunkCodec';
 import { commitRestore } from './commitRestore';

@@ -2,7 +2,7 @@ import { getPixelSize } from '../../domain/exportFormats';
 import { BYTES_PER_MEGABYTE } from '../../domain/limits';
 import { throwIfCancelled, type TaskControl } from '../../domain/progress';
 import { joinUri } from '../../platform/fileUris';
-import { assertFreeSpace, runInScratchDirectory } from '../outputFiles';
+import { assertFreeSpace, runInScratchDirectory } from '../files/outputFiles';
 import { assemblePdf } from '../pdf/assemblePdf';
 import { readImageDataUri } from '../pdf/htmlBuilder';
 import type { ServiceContext } from '../serviceContext';

@@ -3,7 +3,7 @@ import { throwIfCancelled, yieldToEventLoop, type TaskControl } from '../../doma
 import type { Certificate } from '../../domain/records';
 import { joinUri } from '../../platform/fileUris';
 import type { Scene } from '../../rendering/scene';
-import { runInScratchDirectory } from '../outputFiles';
+import { runInScratchDirectory } from '../files/outputFiles';
 import type { PdfPages } from '../pdf/assemblePdf';
 import { createHtmlBuilder } from '../pdf/htmlBuilder';
 import { parsePrintedPages } from '../pdf/pdfPages';

@@ -4,9 +4,9 @@ import { throwIfCancelled, yieldToEventLoop, type TaskControl } from '../../doma
 import type { Certificate } from '../../domain/records';
 import type { OutputDirectory } from '../../platform/directoryPicker';
 import { findFreeFileName, joinUri } from '../../platform/fileUris';
-import { assertFreeSpace } from '../outputFiles';
+import { assertFreeSpace } from '../files/outputFiles';
 import { writeSinglePagePdf } from '../pdf/assemblePdf';
-import { renderCertificate } from '../renderCertificate';
+import { renderCertificate } from '../certificate/renderCertificate';
 import type { ServiceContext } from '../serviceContext';
 import { drawSection } from './drawSection';
 import { layoutPlannedPage, type DesignSection, type ExportPlan } from './exportPlan';

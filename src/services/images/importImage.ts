@@ -1,7 +1,7 @@
 import type { StoredImage } from '../../domain/assets';
 import { AppError } from '../../domain/errors';
 import { joinUri } from '../../platform/fileUris';
-import { runInScratchDirectory } from '../outputFiles';
+import { runInScratchDirectory } from '../files/outputFiles';
 import type { ServiceContext } from '../serviceContext';
 import { storeImage } from './storeImage';
 

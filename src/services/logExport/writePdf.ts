@@ -1,6 +1,6 @@
 import { getPageSize } from '../../domain/geometry';
 import { joinUri } from '../../platform/fileUris';
-import { runInScratchDirectory } from '../outputFiles';
+import { runInScratchDirectory } from '../files/outputFiles';
 import { assemblePdf } from '../pdf/assemblePdf';
 import { parsePrintedPages } from '../pdf/pdfPages';
 import type { ServiceContext } from '../serviceContext';

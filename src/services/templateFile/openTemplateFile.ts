@@ -13,8 +13,8 @@ import {
 import { fromSharedDesign } from '../../domain/templateFile/sharedDesign';
 import { joinUri } from '../../platform/fileUris';
 import { storeImage } from '../images/storeImage';
-import { runInScratchDirectory } from '../outputFiles';
-import { readExternalFile, type ExternalFile } from '../readExternalFile';
+import { runInScratchDirectory } from '../files/outputFiles';
+import { readExternalFile, type ExternalFile } from '../files/readExternalFile';
 import type { ServiceContext } from '../serviceContext';
 import type { NamedDesign } from './redactDesign';
 

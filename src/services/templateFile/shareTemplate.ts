@@ -13,7 +13,7 @@ import { toSharedDesign } from '../../domain/templateFile/sharedDesign';
 import { joinUri } from '../../platform/fileUris';
 import type { OutputFile } from '../../platform/shareSheet';
 import { getBackdrop } from '../../rendering/layout/backdrop';
-import { createOutputFile, runInScratchDirectory } from '../outputFiles';
+import { createOutputFile, runInScratchDirectory } from '../files/outputFiles';
 import type { ServiceContext } from '../serviceContext';
 
 // app.config.ts registers the same extension and type.

@@ -4,7 +4,7 @@ import { BACKUP_TABLE_NAMES, listColumnNames } from '../../../src/domain/backup/
 import { BYTES_PER_MEGABYTE } from '../../../src/domain/limits';
 import { getBackupStatus, recordBackup } from '../../../src/services/backup/backupStatus';
 import { createBackup } from '../../../src/services/backup/createBackup';
-import { issueCertificate } from '../../../src/services/issueCertificate';
+import { issueCertificate } from '../../../src/services/certificate/issueCertificate';
 import { createSourceDevice } from '../../support/backup/backupContent';
 import { createBackupBytes, PASSWORD, readEntries, restoreBytes } from '../../support/backup/backupFiles';
 import { listTableNames, readDeviceState } from '../../support/backup/deviceState';

@@ -6,7 +6,7 @@ import { AppError } from '../../../src/domain/errors';
 import { layoutCertificate } from '../../../src/rendering/layoutCertificate';
 import { getBackupStatus } from '../../../src/services/backup/backupStatus';
 import { restoreBackup } from '../../../src/services/backup/restoreBackup';
-import { issueCertificate } from '../../../src/services/issueCertificate';
+import { issueCertificate } from '../../../src/services/certificate/issueCertificate';
 import { createHtmlBuilder } from '../../../src/services/pdf/htmlBuilder';
 import { createSourceDevice, createUsedDevice, FORM_PATH } from '../../support/backup/backupContent';
 import { createBackupBytes, PASSWORD, restoreBytes } from '../../support/backup/backupFiles';

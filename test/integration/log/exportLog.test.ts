@@ -1,7 +1,7 @@
 import { ALL_LOG_ENTRIES } from '../../../src/db/logQueryRepository';
 import { updateSettings } from '../../../src/db/settingsRepository';
 import type { Progress } from '../../../src/domain/progress';
-import { exportLog, LOG_FORMATS, planLogExport } from '../../../src/services/exportLog';
+import { exportLog, LOG_FORMATS, planLogExport } from '../../../src/services/logExport/exportLog';
 import { listCachePaths } from '../../support/filePaths';
 import { buildExportRequest, createLogContext, listExportedSerials } from '../../support/logExports';
 import { TEST_TIME } from '../../support/testTime';

@@ -1,6 +1,6 @@
 import { getPresetRange, type DateRange } from '../../../src/domain/dateRange';
 import type { LogEntry } from '../../../src/domain/records';
-import { findLogListing, type LogListing } from '../../../src/services/logListing';
+import { findLogListing, type LogListing } from '../../../src/services/log/logListing';
 import { createTestDatabase } from '../../support/createTestDatabase';
 import { insertLogEntries } from '../../support/logEntries';
 import { TEST_TIME } from '../../support/testTime';

@@ -1,7 +1,7 @@
 /** @jest-environment ./test/support/timeZoneEnvironment.js */
 import { getPresetRange, toTimeBounds } from '../../../src/domain/dateRange';
-import { LOG_FORMATS } from '../../../src/services/exportLog';
-import { findLogListing } from '../../../src/services/logListing';
+import { LOG_FORMATS } from '../../../src/services/logExport/exportLog';
+import { findLogListing } from '../../../src/services/log/logListing';
 import type { TestContext } from '../../support/createTestContext';
 import {
   createLogContext,

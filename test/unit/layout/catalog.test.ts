@@ -14,7 +14,7 @@ import { PAPERS } from '../../../src/domain/designOptions';
 import { loadLocale } from '../../../src/i18n/loadLocale';
 import { layoutCertificate } from '../../../src/rendering/layoutCertificate';
 import { arrangeRows } from '../../../src/screens/Templates/arrangeRows';
-import { listBuiltInListings, type TemplateListing } from '../../../src/services/templateListings';
+import { listBuiltInListings, type TemplateListing } from '../../../src/services/templates/templateListings';
 import { buildValues } from '../../support/factories';
 import { FILLED_SLOTS, LONGEST_NAME, WIDEST_NAME } from '../../support/layoutCases';
 import { listCatalogProblems } from '../../support/layoutProblems';

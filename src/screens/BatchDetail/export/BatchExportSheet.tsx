@@ -12,7 +12,7 @@ import { ATTACHMENT_OPTIONS } from '../../../domain/exportFormats';
 import { filterEntriesByScope, listExportScopes } from '../../../domain/exportScope';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useTranslation } from '../../../hooks/useTranslation';
-import { listExportEntries } from '../../../services/batchQueries';
+import { listExportEntries } from '../../../services/batch/batchQueries';
 import { ScopeChips } from './ScopeChips';
 import { useBatchExport } from './useBatchExport';
 

@@ -3,8 +3,8 @@ import { showToast } from '../../../components/ToastHost';
 import { useLongTask, type LongTask } from '../../../hooks/useLongTask';
 import { useServiceContext } from '../../../hooks/useServiceContext';
 import { useTranslation } from '../../../hooks/useTranslation';
-import type { Destination } from '../../../services/deliverFile';
-import { exportBatch, printBatch, type BatchExportRequest } from '../../../services/exportBatch';
+import type { Destination } from '../../../services/files/deliverFile';
+import { exportBatch, printBatch, type BatchExportRequest } from '../../../services/batchExport/exportBatch';
 
 type ExportTarget = Destination | 'printer';
 

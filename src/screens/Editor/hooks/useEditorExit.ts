@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useAction } from '../../../hooks/useAction';
 import { useServiceContext } from '../../../hooks/useServiceContext';
 import { useStackNavigation } from '../../../navigation/routes';
-import { discardSessionDraft, saveSessionDraft } from '../../../services/editorSession';
+import { discardSessionDraft, saveSessionDraft } from '../../../services/editor/editorSession';
 import { useEditor, useEditorState } from '../editorContext';
 import { useDraftAutosave } from './useDraftAutosave';
 

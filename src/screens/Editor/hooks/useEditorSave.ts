@@ -12,7 +12,7 @@ import { useLongTask, type TaskState } from '../../../hooks/useLongTask';
 import { useServiceContext } from '../../../hooks/useServiceContext';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { useStackNavigation, type StackParams } from '../../../navigation/routes';
-import { countRevisedCertificates, saveEditorSession } from '../../../services/saveEditorSession';
+import { countRevisedCertificates, saveEditorSession } from '../../../services/editor/saveEditorSession';
 import { useEditor, usePreview } from '../editorContext';
 import { describeProblem } from '../labels';
 
