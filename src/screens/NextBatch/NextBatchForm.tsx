@@ -39,9 +39,6 @@ export function NextBatchForm({
 
   return (
     <>
-      <AppText variant="detail" tone="secondary">
-        {t('nextBatch.explanation')}
-      </AppText>
       <RowGroup>
         <SourceRow
           source={source}
@@ -74,6 +71,9 @@ export function NextBatchForm({
           />
         </RowGroup>
       )}
+      <AppText variant="detail" tone="secondary">
+        {t('nextBatch.explanation')}
+      </AppText>
     </>
   );
 }

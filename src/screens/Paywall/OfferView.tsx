@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { LoadingView } from '../../components/states/LoadingView';
-import type { ProFeature, ProPlan } from '../../domain/pro';
+import { PRO_PLANS, type ProFeature, type ProPlan } from '../../domain/pro';
 import { useAsyncResult } from '../../hooks/useAsyncResult';
 import { useProStatus } from '../../hooks/useProStatus';
 import { useRestorePurchases } from '../../hooks/useRestorePurchases';
@@ -23,7 +23,9 @@ interface OfferViewProps {
   purchase: PurchaseAction;
 }
 
-/** In a shorter window the plans come first, so that Continue is not on screen without them. */
+const DEFAULT_PLAN: ProPlan = 'yearly';
+const PLANS_DEFAULT_FIRST = [DEFAULT_PLAN, ...PRO_PLANS.filter((plan) => plan !== DEFAULT_PLAN)];
+/** A shorter window starts with the default plan, so that it shows what Continue buys. */
 const MIN_HEIGHT_FOR_FEATURES_FIRST = 700;
 
 export function OfferView({ feature, purchase }: OfferViewProps): ReactElement {
@@ -32,7 +34,7 @@ export function OfferView({ feature, purchase }: OfferViewProps): ReactElement {
   const isExpired = useProStatus() === 'expired';
   const prices = useAsyncResult(useCallback(() => billing.getPrices(), [billing]));
   const restore = useRestorePurchases();
-  const [plan, setPlan] = useState<ProPlan>('yearly');
+  const [plan, setPlan] = useState<ProPlan>(DEFAULT_PLAN);
   const { height, fontScale } = useWindowDimensions();
   const areFeaturesFirst = height / fontScale >= MIN_HEIGHT_FOR_FEATURES_FIRST;
 
@@ -74,7 +76,14 @@ export function OfferView({ feature, purchase }: OfferViewProps): ReactElement {
       {isExpired && <Notice tone="warning" title={t('pro.expiredTitle')} message={t('pro.expiredMessage')} />}
       {areFeaturesFirst && <FeatureList />}
       {prices.status === 'loading' && <LoadingView message={t('pro.loadingPrices')} />}
-      {prices.status === 'ready' && <PlanOptions prices={prices.value} value={plan} onChange={setPlan} />}
+      {prices.status === 'ready' && (
+        <PlanOptions
+          plans={areFeaturesFirst ? PRO_PLANS : PLANS_DEFAULT_FIRST}
+          prices={prices.value}
+          value={plan}
+          onChange={setPlan}
+        />
+      )}
       {!areFeaturesFirst && <FeatureList />}
       {prices.status === 'ready' && <LegalLinks />}
     </PaywallLayout>

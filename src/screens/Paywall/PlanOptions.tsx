@@ -3,23 +3,24 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { RadioRow } from '../../components/ChoiceRows';
-import { PRO_PLANS, type ProPlan } from '../../domain/pro';
+import type { ProPlan } from '../../domain/pro';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { Prices } from '../../platform/billing';
 import { createThemedStyles, SPACING } from '../../theme';
 
 interface PlanOptionsProps {
+  plans: readonly ProPlan[];
   prices: Prices;
   value: ProPlan;
   onChange: (plan: ProPlan) => void;
 }
 
-export function PlanOptions({ prices, value, onChange }: PlanOptionsProps): ReactElement {
+export function PlanOptions({ plans, prices, value, onChange }: PlanOptionsProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   return (
     <View role="radiogroup" style={styles.options}>
-      {PRO_PLANS.map((plan) => (
+      {plans.map((plan) => (
         <Card key={plan} style={[styles.option, plan === value && styles.selectedOption]}>
           <RadioRow
             title={t(`pro.plans.${plan}`)}
