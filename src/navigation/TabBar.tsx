@@ -18,6 +18,38 @@ const TABS = {
 
 const MAX_LABEL_SCALE = 1.15;
 
+interface TabButtonProps {
+  name: keyof TabParams;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { labelKey, icon, selectedIcon } = TABS[name];
+  const tone = isSelected ? 'accent' : 'secondary';
+  return (
+    <PressableSurface
+      role="tab"
+      aria-label={t(labelKey)}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <Icon name={isSelected ? selectedIcon : icon} size={24} tone={tone} />
+      <AppText
+        variant={isSelected ? 'captionStrong' : 'caption'}
+        tone={tone}
+        isCentered
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      >
+        {t(labelKey)}
+      </AppText>
+    </PressableSurface>
+  );
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { isDark } = useColors();
@@ -27,31 +59,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     <View style={styles.bar} onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}>
       <BlurView intensity={40} tint={isDark ? 'dark' : 'light'} style={StyleSheet.absoluteFill} />
       <View role="tablist" style={[styles.tabs, { paddingBottom: Math.max(insets.bottom, SPACING.xs) }]}>
-        {state.routes.map((route, index) => {
-          const tab = TABS[route.name as keyof TabParams];
-          const isSelected = index === state.index;
-          const tone = isSelected ? 'accent' : 'secondary';
-          return (
-            <PressableSurface
-              key={route.key}
-              role="tab"
-              aria-label={t(tab.labelKey)}
-              aria-selected={isSelected}
-              onPress={() => navigation.navigate(route.name, route.params)}
-              style={styles.tab}
-            >
-              <Icon name={isSelected ? tab.selectedIcon : tab.icon} size={24} tone={tone} />
-              <AppText
-                variant={isSelected ? 'captionStrong' : 'caption'}
-                tone={tone}
-                isCentered
-                maxFontSizeMultiplier={MAX_LABEL_SCALE}
-              >
-                {t(tab.labelKey)}
-              </AppText>
-            </PressableSurface>
-          );
-        })}
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            name={route.name as keyof TabParams}
+            isSelected={index === state.index}
+            onPress={() => navigation.navigate(route.name, route.params)}
+          />
+        ))}
       </View>
     </View>
   );
