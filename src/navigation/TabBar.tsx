@@ -53,7 +53,6 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { isDark } = useColors();
-  const { t } = useTranslation();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
     <View style={styles.bar} onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}>
