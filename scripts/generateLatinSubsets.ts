@@ -1,5 +1,6 @@
 // Writes the Latin subsets that the print HTML inlines in place of the full font files.
-import { readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
 import subsetFont from 'subset-font';
 import { isInLatinSubset, SUBSET_FACE_IDS } from '../src/rendering/text/latinSubset';
 import { getFaceFilePath, getLatinFaceFilePath } from './faceFiles';
@@ -32,7 +33,9 @@ async function writeSubsets(): Promise<void> {
     .join('');
   for (const faceId of SUBSET_FACE_IDS) {
     const subset = await subsetFont(readFileSync(getFaceFilePath(faceId)), characters, SUBSET_OPTIONS);
-    writeFileSync(getLatinFaceFilePath(faceId), subset);
+    const outputPath = getLatinFaceFilePath(faceId);
+    mkdirSync(path.dirname(outputPath), { recursive: true });
+    writeFileSync(outputPath, subset);
   }
 }
 
