@@ -4,7 +4,7 @@ export { listEncodingPreviews, type EncodingPreview, type RosterEncoding } from 
 export { listDataRows } from './grid';
 export { findHeaderRowNumber, HEADER_SEARCH_ROW_COUNT } from './headerRow';
 export { applyFieldMap, suggestRosterMapping } from './mapping';
-export { buildRosterTable, readRosterContent } from './readRoster';
+export { buildRosterTable, readRosterContent, readRosterTable } from './readRoster';
 export { assertRosterSize } from './rosterSize';
 export { applyRowFixes, buildFixedRow, buildNoPhoneFixes, buildRemovalFixes } from './rowFixes';
 export * from './types';

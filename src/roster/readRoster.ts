@@ -8,6 +8,7 @@ import { readDelimitedText } from './readDelimitedText';
 import { readWorkbook } from './readWorkbook';
 import { assertRosterSize } from './rosterSize';
 import type {
+  ReadOptions,
   RosterContent,
   RosterGrid,
   RosterSheet,
@@ -56,11 +57,7 @@ function readFileContent(fileName: string, bytes: Uint8Array, encoding?: string)
   return MARKUP_START.test(text) ? readWorkbookContent(text) : { kind: 'text', text };
 }
 
-/**
- * Decodes `source`. The format comes from the content, because file names are often wrong. `encoding` is a WHATWG
- * label. It defaults to UTF-8, and a byte order mark overrides it.
- * Throws `unreadable`, `passwordProtected`, `encodingRequired`, `rosterTooLarge` or `tooManyColumns`.
- */
+/** Decodes `source`. The format comes from the content, because file names are often wrong. */
 export function readRosterContent(source: RosterSource, encoding?: string): RosterContent {
   assertRosterSize(source.kind === 'paste' ? source.text.length : source.bytes.length);
   if (source.kind === 'paste') return { kind: 'text', text: source.text };
@@ -89,4 +86,12 @@ export function buildRosterTable(content: RosterContent, options: TableOptions =
   const table = findTable(content, options);
   if (!table) throw new AppError('empty', `The ${content.kind} has no data rows`);
   return table;
+}
+
+/**
+ * Throws an AppError with the code `empty`, `unreadable`, `passwordProtected`, `encodingRequired`,
+ * `rosterTooLarge` or `tooManyColumns`.
+ */
+export function readRosterTable(source: RosterSource, options: ReadOptions = {}): RosterTable {
+  return buildRosterTable(readRosterContent(source, options.encoding), options);
 }

@@ -43,6 +43,11 @@ export interface TableOptions {
   delimiter?: Delimiter | null;
 }
 
+export interface ReadOptions extends TableOptions {
+  /** A WHATWG encoding label. Defaults to UTF-8, and a byte order mark overrides it. */
+  encoding?: string;
+}
+
 export interface RosterTable extends RosterGrid {
   /** The visible sheets with data. Empty for text. */
   sheetNames: string[];

@@ -3,23 +3,20 @@ import path from 'node:path';
 import { utils, write, type BookType } from 'xlsx';
 import type { Database } from '../../src/db/database';
 import {
-  buildRosterTable,
   createDraftRoster,
-  readRosterContent,
+  readRosterTable,
   suggestRosterMapping,
   validateRoster,
+  type ReadOptions,
   type RosterFile,
   type RosterSource,
   type RosterTable,
   type RosterValidation,
-  type TableOptions,
 } from '../../src/roster';
 import { createDraftBatch, type BatchDraft } from '../../src/services/batch/draftBatch';
 import { findInheritedFieldMap, saveDraftRoster } from '../../src/services/batch/draftRoster';
 import { buildDesign } from './factories';
 import { TEST_TIME } from './testTime';
-
-type ReadOptions = TableOptions & { encoding?: string };
 
 export function buildRosterFile(content: string | Uint8Array, fileName = 'list.csv'): RosterFile {
   return { kind: 'file', fileName, bytes: new Uint8Array(Buffer.from(content)) };
@@ -37,10 +34,6 @@ export function buildWorkbookFile(
   for (const [name, rows] of Object.entries(rowsBySheet))
     utils.book_append_sheet(workbook, utils.aoa_to_sheet(rows), name);
   return buildRosterFile(write(workbook, { type: 'buffer', bookType }), `list.${bookType}`);
-}
-
-export function readRosterTable(source: RosterSource, options: ReadOptions = {}): RosterTable {
-  return buildRosterTable(readRosterContent(source, options.encoding), options);
 }
 
 export function readPastedTable(text: string): RosterTable {

@@ -1,12 +1,7 @@
 import fc from 'fast-check';
 import { AppError } from '../../../src/domain/errors';
-import {
-  buildRosterFile,
-  importNames,
-  importRoster,
-  readRosterFixture,
-  readRosterTable,
-} from '../../support/rosters';
+import { readRosterTable } from '../../../src/roster';
+import { buildRosterFile, importNames, importRoster, readRosterFixture } from '../../support/rosters';
 
 const PARAMETERS = { seed: 20270315, numRuns: 200 };
 

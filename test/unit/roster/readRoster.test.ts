@@ -1,10 +1,10 @@
+import { readRosterTable } from '../../../src/roster';
 import {
   buildRosterFile,
   buildWorkbookFile,
   importNames,
   importRoster,
   readPastedTable,
-  readRosterTable,
 } from '../../support/rosters';
 
 describe('delimited text', () => {

@@ -1,7 +1,7 @@
-import { listEncodingPreviews, type RosterSource } from '../../../src/roster';
+import { listEncodingPreviews, readRosterTable, type RosterSource } from '../../../src/roster';
 import type { LanguageTag } from '../../../src/domain/languages';
 import samples from '../../fixtures/rosters/expected.json';
-import { importRoster, readRosterFixture, readRosterTable } from '../../support/rosters';
+import { importRoster, readRosterFixture } from '../../support/rosters';
 
 function readSource(fileName: string): RosterSource {
   const file = readRosterFixture(fileName);
