@@ -1,5 +1,6 @@
 import type { FieldId, FontId, TextAlignment } from '../../domain/designOptions';
 import { isRtlLanguage, type LanguageTag } from '../../domain/languages';
+import { SCRIPT_FONT_ID } from '../text/faces';
 import type { TextStyle } from '../text/textStyle';
 import type { LayoutContext, LogicalAlignment } from './block';
 import type { FieldFormat } from './fieldDefaults';
@@ -38,7 +39,6 @@ const UNCASED_LABEL_SIZE_FACTOR = 1.16;
 const MAX_SMALL_FONT_SIZE = 17;
 /** The user's font size holds until the rest of the page has shrunk to this scale. */
 const USER_FONT_SIZE_MIN_SCALE = 0.6;
-const SCRIPT_FONT_ID: FontId = 'greatVibes';
 /** Keeps the loops of a script face clear of the lines above and below. */
 const SCRIPT_FACE_LINE_HEIGHT = 1.3;
 const SUBTITLE_LETTER_SPACING = 0.24;

@@ -31,6 +31,9 @@ export const FACE_FAMILIES = {
 export type BundledFaceId = keyof typeof FACE_FAMILIES;
 export const BUNDLED_FACE_IDS = Object.keys(FACE_FAMILIES) as BundledFaceId[];
 
+/** The one font that imitates handwriting. It needs its own rules for size and capitals. */
+export const SCRIPT_FONT_ID: FontId = 'greatVibes';
+
 export interface SystemFace {
   genericFamily: 'serif' | 'sans-serif';
   isBold: boolean;

@@ -1,5 +1,5 @@
 import type { FontId } from '../../domain/designOptions';
-import { isSystemFace, type BundledFaceId, type FaceId, type SystemFaceId } from './faces';
+import { isSystemFace, SCRIPT_FONT_ID, type BundledFaceId, type FaceId, type SystemFaceId } from './faces';
 import { hasGlyph } from './measureText';
 
 interface Fallbacks {
@@ -52,6 +52,6 @@ export function resolveFace(text: string, fontId: FontId): FaceId {
 
 /** Returns the factor on the font size that makes `faceId` look as large as `fontId`. */
 export function getOpticalScale(fontId: FontId, faceId: FaceId): number {
-  if (fontId !== 'greatVibes' || faceId === fontId) return 1;
+  if (fontId !== SCRIPT_FONT_ID || faceId === fontId) return 1;
   return isSystemFace(faceId) ? SCRIPT_FONT_TO_SYSTEM_SCALE : SCRIPT_FONT_TO_BUNDLED_SCALE;
 }
